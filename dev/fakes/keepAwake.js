@@ -1,0 +1,15 @@
+// A keep-awake adapter that tracks the active tags.
+
+export function createFakeKeepAwake() {
+  const activeTags = new Set();
+
+  return {
+    async activate(tag) {
+      activeTags.add(tag);
+    },
+    async deactivate(tag) {
+      activeTags.delete(tag);
+    },
+    isActive: () => activeTags.size > 0,
+  };
+}

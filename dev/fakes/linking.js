@@ -1,0 +1,20 @@
+// A linking adapter that opens nothing and records each request.
+
+export function createFakeLinking() {
+  const openedUrls = [];
+  const openedSettingsPages = [];
+
+  return {
+    openedUrls,
+    openedSettingsPages,
+    async openUrl(url) {
+      openedUrls.push(url);
+    },
+    async openSettings() {
+      openedSettingsPages.push("app");
+    },
+    async openExactAlarmSettings() {
+      openedSettingsPages.push("exactAlarm");
+    },
+  };
+}
