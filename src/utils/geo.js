@@ -30,3 +30,8 @@ export function getBearing(from, to) {
 export function getCompassPoint(bearing) {
   return COMPASS_POINTS[(Math.round(bearing / (Math.PI / 4)) + 8) % 8];
 }
+
+/** Returns the duration of a straight-line walk, rounded up to a whole second. */
+export function getWalkDurationSec(distanceM, walkingSpeedMps) {
+  return Math.ceil(distanceM / walkingSpeedMps);
+}
