@@ -1,0 +1,7 @@
+/** The state of one running app. Every service takes it as its first argument. */
+import { createStores } from "../store/createStores.js";
+import { createTaskQueue } from "../utils/taskQueue.js";
+
+export function createAppContext(adapters) {
+  return { adapters, stores: createStores(adapters.storage), databaseQueue: createTaskQueue() };
+}
