@@ -1,0 +1,19 @@
+/** The root layout: a stack of screens over the tabs. */
+import { Stack } from "expo-router";
+import { StatusBar } from "expo-status-bar";
+import { StartupGate } from "../src/components/shell/StartupGate.js";
+import { ToastHost } from "../src/components/shell/ToastHost.js";
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+export default function RootLayout() {
+  return (
+    <>
+      <StatusBar style="dark" />
+      <StartupGate>
+        <Stack screenOptions={SCREEN_OPTIONS} />
+      </StartupGate>
+      <ToastHost />
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+/** One departure: its line, headsign, time and countdown. A screen reader reads it as one sentence. */
+import { StyleSheet, View } from "react-native";
+import { useLocale } from "../hooks/useLocale.js";
+import { useSchedule } from "../hooks/useSchedule.js";
+import { describeDeparture, formatDepartureStatus } from "../i18n/departureFormats.js";
+import { COLORS } from "../theme/colors.js";
+import { SPACING } from "../theme/layout.js";
+import { formatName } from "../utils/displayNames.js";
+import { AppText } from "./AppText.js";
+import { LineBadge } from "./LineBadge.js";
+import { Pill } from "./Pill.js";
+import { TimeText } from "./TimeText.js";
+import { WrapRow } from "./WrapRow.js";
+
+/** `viewedDay` is the date that the list is for. `isPast` dims a departure before the list's time. */
+export function DepartureRow({ departure, nowAt, viewedDay, isPast = false }) {
+  const { t } = useLocale();
+  const { timezone } = useSchedule().feed;
+  const { departureAt, line, headsign, isApproximate, isFirst, isLast } = departure;
+  const status = formatDepartureStatus(t, timezone, departureAt, { nowAt, viewedDay });
+  const color = isPast ? COLORS.textSubtle : COLORS.text;
+  return (
+    <View
+      accessible
+      aria-label={describeDeparture(t, timezone, departure, status)}
+      style={[styles.row, isPast && styles.pastRow]}
+    >
+      <View style={styles.service}>
+        <LineBadge line={line} isSmall={isPast} />
+        <WrapRow style={styles.headsign}>
+          <AppText variant={isPast ? "caption" : "body"} color={color} style={styles.headsignText}>
+            {formatName(headsign)}
+          </AppText>
+          {isFirst && <Pill tone="success" label={t("common.first")} />}
+          {isLast && <Pill tone="warning" label={t("common.last")} />}
+        </WrapRow>
+      </View>
+      <View style={styles.times}>
+        <TimeText
+          at={departureAt}
+          isApproximate={isApproximate}
+          variant={isPast ? "label" : "time"}
+          color={color}
+        />
+        {status && (
+          <AppText variant={isPast ? "small" : "captionStrong"} color={isPast ? color : COLORS.primaryText}>
+            {status}
+          </AppText>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACING.md,
+    minHeight: 58,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 6,
+  },
+  pastRow: { minHeight: 44, paddingVertical: SPACING.xs, backgroundColor: COLORS.page },
+  service: { flexDirection: "row", alignItems: "center", gap: 10, flexGrow: 1, flexBasis: 140 },
+  headsign: { flex: 1 },
+  headsignText: { flexShrink: 1 },
+  times: { alignItems: "flex-end" },
+});

@@ -1,0 +1,64 @@
+/** A search box with a clear button. `label` is its placeholder and its name for screen readers. */
+import { StyleSheet, TextInput, View } from "react-native";
+import { useLocale } from "../hooks/useLocale.js";
+import { COLORS } from "../theme/colors.js";
+import { RADIUS, SPACING, TOUCH_TARGET } from "../theme/layout.js";
+import { FONT_FAMILIES, MAX_FONT_SCALE } from "../theme/typography.js";
+import { Icon } from "./Icon.js";
+import { IconButton } from "./IconButton.js";
+
+const MAX_SEARCH_LENGTH = 100;
+
+export function SearchField({ label, value, onChangeText, style, ...inputProps }) {
+  const { t } = useLocale();
+  return (
+    <View style={[styles.field, style]}>
+      <Icon name="search" size={18} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={COLORS.textSubtle}
+        value={value}
+        onChangeText={onChangeText}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        style={styles.input}
+        {...inputProps}
+      />
+      {value !== "" && (
+        <IconButton
+          icon="close-circle"
+          size={20}
+          color={COLORS.textSubtle}
+          label={t("common.clearSearch")}
+          onPress={() => onChangeText("")}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    flexDirection: "row",
+    alignItems: "center",
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.surface,
+  },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: TOUCH_TARGET,
+    paddingHorizontal: SPACING.sm,
+    fontFamily: FONT_FAMILIES.regular,
+    fontSize: 16,
+    color: COLORS.text,
+  },
+});

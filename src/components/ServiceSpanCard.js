@@ -1,0 +1,69 @@
+/** The first and the last departure of a service day. */
+import { StyleSheet, View } from "react-native";
+import { useLocale } from "../hooks/useLocale.js";
+import { useCurrentDay } from "../hooks/useNow.js";
+import { useSchedule } from "../hooks/useSchedule.js";
+import { describeSpan } from "../i18n/departureFormats.js";
+import { formatServiceDay, formatShortWeekday } from "../i18n/timeFormats.js";
+import { formatList, joinDetails } from "../i18n/valueFormats.js";
+import { COLORS } from "../theme/colors.js";
+import { SPACING } from "../theme/layout.js";
+import { getLocalDay } from "../utils/timeZones.js";
+import { AppText } from "./AppText.js";
+import { Card } from "./Card.js";
+import { TimeText } from "./TimeText.js";
+
+/** A time after midnight carries its weekday, because it is not on the date of its service day. */
+function SpanTime({ label, at, serviceDay }) {
+  const { t } = useLocale();
+  const day = getLocalDay(useSchedule().feed.timezone, at);
+  return (
+    <View>
+      <AppText variant="caption" color={COLORS.textSecondary}>
+        {joinDetails([label, day !== serviceDay && formatShortWeekday(t, day)])}
+      </AppText>
+      <TimeText at={at} variant="heading" />
+    </View>
+  );
+}
+
+/** `span` is `{ serviceDay, firstAt, lastAt }`, or null when nothing runs on `viewedDay`. `scope` says what it covers. */
+export function ServiceSpanCard({ span, viewedDay, scope }) {
+  const { t } = useLocale();
+  const { timezone } = useSchedule().feed;
+  const currentDay = useCurrentDay();
+  const dayName = formatServiceDay(t, span?.serviceDay ?? viewedDay, { localDay: viewedDay, currentDay });
+  return (
+    <Card
+      accessible
+      aria-label={formatList(t, [dayName, scope, describeSpan(t, timezone, span)])}
+      style={styles.card}
+    >
+      <View style={styles.day}>
+        <AppText variant="caption" color={COLORS.textSecondary}>
+          {scope}
+        </AppText>
+        <AppText variant="heading">{dayName}</AppText>
+      </View>
+      {span ? (
+        <>
+          <SpanTime label={t("common.first")} at={span.firstAt} serviceDay={span.serviceDay} />
+          <SpanTime label={t("common.last")} at={span.lastAt} serviceDay={span.serviceDay} />
+        </>
+      ) : (
+        <AppText color={COLORS.textSecondary}>{t("stopDetail.noService")}</AppText>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    gap: SPACING.lg,
+    padding: SPACING.md,
+  },
+  day: { flexGrow: 1, flexShrink: 1 },
+});

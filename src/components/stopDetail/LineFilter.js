@@ -1,0 +1,108 @@
+/** The lines that serve a stop, each with its first and last time. Selecting one filters the departures. */
+import { ScrollView, StyleSheet, View } from "react-native";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useSchedule } from "../../hooks/useSchedule.js";
+import { describeSpan } from "../../i18n/departureFormats.js";
+import { formatServiceDay, formatTime } from "../../i18n/timeFormats.js";
+import { formatList } from "../../i18n/valueFormats.js";
+import { COLORS } from "../../theme/colors.js";
+import { RADIUS, SPACING } from "../../theme/layout.js";
+import { formatLineName } from "../../utils/displayNames.js";
+import { AppText } from "../AppText.js";
+import { LineBadge } from "../LineBadge.js";
+import { Touchable } from "../Touchable.js";
+
+function FilterOption({ isSelected, ...touchableProps }) {
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      style={[styles.option, isSelected && styles.selectedOption]}
+      {...touchableProps}
+    />
+  );
+}
+
+function LineOption({ line, span, viewedDay, ...optionProps }) {
+  const { t } = useLocale();
+  const { timezone } = useSchedule().feed;
+  const night =
+    span && span.serviceDay < viewedDay && formatServiceDay(t, span.serviceDay, { localDay: viewedDay });
+  const textRows = span
+    ? [
+        night,
+        t("stopDetail.firstTime", { time: formatTime(t, timezone, span.firstAt) }),
+        t("stopDetail.lastTime", { time: formatTime(t, timezone, span.lastAt) }),
+      ]
+    : [t("stopDetail.noService")];
+  const label = formatList(t, [
+    t("common.line", { name: formatLineName(line) }),
+    night,
+    describeSpan(t, timezone, span),
+  ]);
+  return (
+    <FilterOption aria-label={label} {...optionProps}>
+      <LineBadge line={line} />
+      <View>
+        {textRows.filter(Boolean).map((text) => (
+          <AppText key={text} variant="small" color={COLORS.textSecondary}>
+            {text}
+          </AppText>
+        ))}
+      </View>
+    </FilterOption>
+  );
+}
+
+/** `lineId` is the selected line, or null for all lines. */
+export function LineFilter({ lineSpans, lineId, viewedDay, onChange }) {
+  const { t } = useLocale();
+  return (
+    <ScrollView
+      horizontal
+      role="radiogroup"
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.options}
+    >
+      <FilterOption
+        isSelected={lineId === null}
+        aria-label={t("stopDetail.allLines")}
+        onPress={() => onChange(null)}
+      >
+        <AppText variant="captionStrong">{t("stopDetail.allLines")}</AppText>
+      </FilterOption>
+      {lineSpans.map(({ line, span }) => (
+        <LineOption
+          key={line.id}
+          line={line}
+          span={span}
+          viewedDay={viewedDay}
+          isSelected={line.id === lineId}
+          onPress={() => onChange(line.id === lineId ? null : line.id)}
+        />
+      ))}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  options: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+  option: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.sm,
+    padding: SPACING.sm + 1,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: COLORS.border,
+    backgroundColor: COLORS.surface,
+  },
+  selectedOption: {
+    padding: SPACING.sm,
+    borderWidth: 2,
+    borderColor: COLORS.primary,
+    backgroundColor: COLORS.primaryTint,
+  },
+});

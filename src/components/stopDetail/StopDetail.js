@@ -1,0 +1,42 @@
+/** The Stop detail screen. */
+import { useLineFilter } from "../../hooks/useLineFilter.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useCurrentDay } from "../../hooks/useNow.js";
+import { useRecordRecentStop } from "../../hooks/useRecentStops.js";
+import { useStop } from "../../hooks/useStop.js";
+import { useStopDescription } from "../../hooks/useStopDescription.js";
+import { joinDetails } from "../../i18n/valueFormats.js";
+import { NotFoundScreen } from "../NotFoundScreen.js";
+import { Screen, ScreenScroll } from "../Screen.js";
+import { AgencyPageLink } from "./AgencyPageLink.js";
+import { StopSchedule } from "./StopSchedule.js";
+
+function StopContent({ stop, mode, initialLineId, initialAt }) {
+  const { name, details } = useStopDescription({ stop, mode, day: useCurrentDay() });
+  const [line, setLineId] = useLineFilter({ stopId: stop.id, mode, initialLineId });
+  useRecordRecentStop({ stopId: stop.id, mode });
+  return (
+    <Screen title={name} subtitle={joinDetails(details)}>
+      <ScreenScroll>
+        <StopSchedule stop={stop} mode={mode} line={line} initialAt={initialAt} onChangeLine={setLineId} />
+        <AgencyPageLink url={stop.url} />
+      </ScreenScroll>
+    </Screen>
+  );
+}
+
+export function StopDetail({ stopId, requestedMode, initialLineId, initialAt }) {
+  const { t } = useLocale();
+  const resolvedStop = useStop(stopId, requestedMode);
+  if (!resolvedStop) {
+    return (
+      <NotFoundScreen
+        title={t("stopDetail.notFoundTitle")}
+        message={t("stopDetail.notFound")}
+        actionLabel={t("stopDetail.findStop")}
+        actionPath="/stops"
+      />
+    );
+  }
+  return <StopContent {...resolvedStop} initialLineId={initialLineId} initialAt={initialAt} />;
+}

@@ -1,0 +1,44 @@
+/** A departure as riders read and hear it. `t` is the translator of their language. */
+import { formatLineName, formatName } from "../utils/displayNames.js";
+import { getLocalDay } from "../utils/timeZones.js";
+import { formatCountdown, formatRelativeDate, formatShortDate, formatTime } from "./timeFormats.js";
+import { formatList } from "./valueFormats.js";
+
+/**
+ * Returns the text beside a departure's time, or null: its date unless that is `viewedDay` (today by default),
+ * and its countdown within the hour.
+ */
+export function formatDepartureStatus(t, timezone, departureAt, { nowAt, viewedDay }) {
+  const currentDay = getLocalDay(timezone, nowAt);
+  const listDay = viewedDay ?? currentDay;
+  const day = getLocalDay(timezone, departureAt);
+  const countdown = formatCountdown(t, departureAt, nowAt);
+  if (day === listDay) return countdown;
+  // In a list for another date, "Tomorrow" could mean the day after that date.
+  const date = listDay === currentDay ? formatRelativeDate(t, day, currentDay) : formatShortDate(t, day);
+  return formatList(t, [date, countdown]);
+}
+
+/** Returns one sentence for a screen reader: "Line 2 to Waikiki, 6:05 AM, in 7 min, last of the day". */
+export function describeDeparture(t, timezone, departure, status) {
+  const time = formatTime(t, timezone, departure.departureAt);
+  return formatList(t, [
+    t("stopDetail.departure", {
+      line: formatLineName(departure.line),
+      headsign: formatName(departure.headsign),
+    }),
+    departure.isApproximate ? t("formats.approximateTime", { time }) : time,
+    status,
+    departure.isFirst && t("stopDetail.firstOfDay"),
+    departure.isLast && t("stopDetail.lastOfDay"),
+  ]);
+}
+
+/** Returns "first 4:45 AM, last 11:58 PM", or "No service" for a null `span`. */
+export function describeSpan(t, timezone, span) {
+  if (!span) return t("stopDetail.noService");
+  return t("stopDetail.span", {
+    first: formatTime(t, timezone, span.firstAt),
+    last: formatTime(t, timezone, span.lastAt),
+  });
+}

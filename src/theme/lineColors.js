@@ -1,0 +1,33 @@
+/** The colors of a line's badge and path. */
+import CRC32 from "crc-32";
+import { memoizeByObject } from "../utils/collections.js";
+import { ACCENTS, COLORS } from "./colors.js";
+
+const MIN_CONTRAST_RATIO = 4.5;
+const PALETTE = Object.values(ACCENTS);
+
+function getRelativeLuminance(hexColor) {
+  const [red, green, blue] = [1, 3, 5].map((offset) => {
+    const channel = parseInt(hexColor.slice(offset, offset + 2), 16) / 255;
+    return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
+  });
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
+}
+
+/** Returns the WCAG contrast ratio of two `#RRGGBB` colors. */
+export function getContrastRatio(firstColor, secondColor) {
+  const luminances = [getRelativeLuminance(firstColor), getRelativeLuminance(secondColor)];
+  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
+}
+
+/**
+ * Returns `{ color, textColor }` for a line. A line without a color takes one from the palette by its name, which
+ * outlives its id across feeds. White or black reaches the minimum contrast on every color.
+ */
+export const getLineColors = memoizeByObject((line) => {
+  const color = line.color || PALETTE[(CRC32.str(line.shortName || line.longName) >>> 0) % PALETTE.length];
+  const textColor = [line.textColor, COLORS.onPrimary, COLORS.black].find(
+    (candidate) => candidate && getContrastRatio(color, candidate) >= MIN_CONTRAST_RATIO,
+  );
+  return { color, textColor };
+});
