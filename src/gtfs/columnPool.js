@@ -1,0 +1,50 @@
+/** Deduplicates pairs of integer columns, so that equal stop sequences and profiles are stored once. */
+
+// A prime small enough that its product with a 32-bit hash is an exact double.
+const HASH_MULTIPLIER = 1_000_003;
+const COLUMN_MULTIPLIER = 16_382;
+
+function hashColumns(firstColumn, secondColumn, length) {
+  let hash = length;
+  for (let index = 0; index < length; index++) {
+    hash = (hash * HASH_MULTIPLIER + firstColumn[index] + secondColumn[index] * COLUMN_MULTIPLIER) | 0;
+  }
+  return hash;
+}
+
+function hasEqualColumns(values, firstColumn, secondColumn, length) {
+  if (values.length !== 2 * length) return false;
+  for (let index = 0; index < length; index++) {
+    if (values[index] !== firstColumn[index] || values[length + index] !== secondColumn[index]) return false;
+  }
+  return true;
+}
+
+function concatenateColumns(firstColumn, secondColumn, length) {
+  const values = new Int32Array(2 * length);
+  for (let index = 0; index < length; index++) {
+    values[index] = firstColumn[index];
+    values[length + index] = secondColumn[index];
+  }
+  return values;
+}
+
+/**
+ * Returns `internColumns(firstColumn, secondColumn, length)`, which returns the same entry whenever the first
+ * `length` values of both columns are the same. `createEntry(values)` makes each entry from an Int32Array that
+ * holds the first column followed by the second.
+ */
+export function createColumnPool(createEntry) {
+  const buckets = new Map();
+  return function internColumns(firstColumn, secondColumn, length) {
+    const hash = hashColumns(firstColumn, secondColumn, length);
+    const firstNode = buckets.get(hash);
+    for (let node = firstNode; node; node = node.nextNode) {
+      if (hasEqualColumns(node.values, firstColumn, secondColumn, length)) return node.entry;
+    }
+    const values = concatenateColumns(firstColumn, secondColumn, length);
+    const entry = createEntry(values);
+    buckets.set(hash, { values, entry, nextNode: firstNode });
+    return entry;
+  };
+}

@@ -1,0 +1,88 @@
+/** Splits a byte stream into batches of complete CSV rows. */
+import { utf8toStringLoose } from "@exodus/bytes/utf8.js";
+import Papa from "papaparse";
+import { IMPORT_LIMITS } from "../config/importLimits.js";
+import { createImportError, createLimitError } from "./importErrors.js";
+
+const LINE_FEED = 0x0a;
+
+/** Returns the first delimiter after a column name, or undefined when `text` has only empty rows. */
+function detectDelimiter(text) {
+  const header = /[^\s,;"].*/.exec(text)?.[0];
+  if (header === undefined) return undefined;
+  // A tab is the delimiter only when it cannot be padding around another one.
+  return /[,;]/.exec(header)?.[0] ?? (header.includes("\t") ? "\t" : ",");
+}
+
+/** papaparse opens a quoted cell only at its first character, so this removes the padding before a quote. */
+function trimQuotedCells(text, delimiter) {
+  if (!text.includes(' "') && (delimiter === "\t" || !text.includes('\t"'))) return text;
+  const padding = delimiter === "\t" ? " *" : "[ \\t]*";
+  const quotedCellPattern = new RegExp(`(^|[\\n${delimiter}])${padding}("[^"]*(?:""[^"]*)*)`, "g");
+  return text.replace(quotedCellPattern, "$1$2");
+}
+
+function parseText(text, delimiter) {
+  const hasQuotes = text.includes('"');
+  // With a guessed newline, papaparse merges rows that have mixed line endings. A CR stays in the last cell.
+  const config = { delimiter, newline: "\n", fastMode: !hasQuotes };
+  return Papa.parse(hasQuotes ? trimQuotedCells(text, delimiter) : text, config);
+}
+
+/** Returns the offset after the last line feed in `bytes` before `end`, or 0. */
+function findLineStart(bytes, end) {
+  return bytes.subarray(0, end).lastIndexOf(LINE_FEED) + 1;
+}
+
+/** Returns the offset of the row whose `cells`, the last of them an open quoted cell, stop at `end`. */
+function findOpenRowStart(bytes, end, cells) {
+  let start = end;
+  for (let lineCount = cells.join("").split("\n").length - 1; lineCount > 0; lineCount--) {
+    start = findLineStart(bytes, start - 1);
+  }
+  return start;
+}
+
+/**
+ * Returns `readBatch()`, which reads up to `chunkBytes` with `readChunk` and returns
+ * `{ rows, firstRowNumber, isLast }`. Cells are not trimmed, and empty rows are included.
+ */
+export function createCsvReader(readChunk, { fileName, chunkBytes }) {
+  const { maxRowBytes } = IMPORT_LIMITS;
+  // Holds the incomplete last row of the previous chunk, followed by the next chunk.
+  const buffer = new Uint8Array(maxRowBytes + 1);
+  let bufferedBytes = 0;
+  let nextRowNumber = 1;
+  let delimiter;
+
+  function parseCompleteRows(isLast) {
+    const end = isLast ? bufferedBytes : findLineStart(buffer, bufferedBytes);
+    const text = utf8toStringLoose(buffer.subarray(0, end)).replace(/^\uFEFF/, "");
+    delimiter ??= detectDelimiter(text);
+    // Before the header, the delimiter is unknown and every row is empty.
+    if (delimiter === undefined) return { rows: text.split("\n").slice(1).fill([]), end };
+
+    const { data: rows, errors } = parseText(isLast ? `${text}\n` : text, delimiter);
+    const lastCells = rows.pop();
+    const [error] = errors;
+    if (!error) return { rows, end };
+    const isUnclosed = error.code === "MissingQuotes";
+    if (isUnclosed && !isLast) return { rows, end: findOpenRowStart(buffer, end, lastCells) };
+    const description = `a quoted cell ${isUnclosed ? "is never closed" : "has text after its closing quote"}`;
+    throw createImportError("INVALID_CSV", description, { fileName, row: nextRowNumber + error.row });
+  }
+
+  return function readBatch() {
+    const { byteCount, isLast } = readChunk(buffer.subarray(bufferedBytes, bufferedBytes + chunkBytes));
+    bufferedBytes += byteCount;
+    const { rows, end } = parseCompleteRows(isLast);
+    buffer.copyWithin(0, end, bufferedBytes);
+    bufferedBytes -= end;
+    if (bufferedBytes > maxRowBytes) {
+      throw createLimitError("the row size in bytes", maxRowBytes, { fileName, row: nextRowNumber });
+    }
+    const firstRowNumber = nextRowNumber;
+    nextRowNumber += rows.length;
+    return { rows, firstRowNumber, isLast };
+  };
+}

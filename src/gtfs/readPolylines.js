@@ -1,0 +1,69 @@
+/** Reads shapes.txt into encoded polylines. */
+import polyline from "@mapbox/polyline";
+import { compareText, copyText, isBlankRow, parseCoordinate, parseNumber } from "./cellValues.js";
+import { createGroupedRows } from "./groupedRows.js";
+import { readTable } from "./readTable.js";
+
+// No column is required, because a fault in the map's geometry must not cost a rider the schedule.
+const SHAPE_TABLE = {
+  fileName: "shapes.txt",
+  optionalColumns: ["shape_id", "shape_pt_lat", "shape_pt_lon", "shape_pt_sequence"],
+};
+
+// The precision of an encoded polyline, about 1 m.
+const UNITS_PER_DEGREE = 1e5;
+
+async function readPoints(context, shapeIds) {
+  const groupIndexes = new Map(shapeIds.map((shapeId, groupIndex) => [shapeId, groupIndex]));
+  const points = createGroupedRows(shapeIds.length);
+
+  function skipRow(cells, value) {
+    if (!isBlankRow(cells)) context.warnings.addWarning("INVALID_ROW", SHAPE_TABLE.fileName, value);
+  }
+
+  await readTable(context, SHAPE_TABLE, (columns) => {
+    const absentColumn = SHAPE_TABLE.optionalColumns.find((name) => columns[name] < 0);
+    if (absentColumn) return (cells) => skipRow(cells, `absent ${absentColumn}`);
+    return (cells) => {
+      const shapeId = cells[columns.shape_id];
+      const groupIndex = groupIndexes.get(shapeId) ?? groupIndexes.get(shapeId.trim());
+      if (groupIndex === undefined) return;
+      const lat = Math.round(parseCoordinate(cells[columns.shape_pt_lat], 90) * UNITS_PER_DEGREE);
+      const lon = Math.round(parseCoordinate(cells[columns.shape_pt_lon], 180) * UNITS_PER_DEGREE);
+      const sequence = parseNumber(cells[columns.shape_pt_sequence]);
+      if (Number.isNaN(lat + lon) || !points.appendRow(groupIndex, sequence, lat, lon, 0, 0)) {
+        skipRow(cells, shapeIds[groupIndex]);
+      }
+    };
+  });
+  return points;
+}
+
+function encodePoints([lats, lons], pointCount) {
+  const coordinates = [];
+  for (let index = 0; index < pointCount; index++) {
+    coordinates.push([lats[index] / UNITS_PER_DEGREE, lons[index] / UNITS_PER_DEGREE]);
+  }
+  // The copy is flat. In V8 the encoder's result is a tree of concatenations many times its size.
+  return copyText(polyline.encode(coordinates));
+}
+
+/** Returns `{ shapes, shapeIndexesById }` for the shapes of `trips` that have two or more points. */
+export async function readPolylines(context, trips) {
+  const { task } = context;
+  const usedShapeIds = new Set();
+  await task.visitValues(trips, (trip) => usedShapeIds.add(trip.shapeId));
+  usedShapeIds.delete("");
+  const shapeIds = await task.sortValues([...usedShapeIds], compareText);
+  const points = await readPoints(context, shapeIds);
+
+  const shapes = [];
+  const shapeIndexesById = new Map();
+  await task.visitValues(shapeIds, (shapeId, groupIndex) => {
+    const pointCount = points.loadGroup(groupIndex);
+    if (pointCount < 2) return;
+    shapeIndexesById.set(shapeId, shapes.length);
+    shapes.push(encodePoints(points.columns, pointCount));
+  });
+  return { shapes, shapeIndexesById };
+}
