@@ -1,0 +1,10 @@
+/** The URL paths of the stand-in server. They equal the paths on the agencies' own servers. */
+
+export const PATHS = {
+  feed: "/transitdata/production/google_transit.zip",
+  map: "/SystemMap/SystemMap20260701.pdf",
+  mapIndex: "/Route/Routes.asp",
+  disruptions: "/Updates/ServiceDisruption.asp",
+  riderAlerts: "/RiderAlerts_Listing.asp",
+  realtimeAlerts: "/gtfs-rt/alerts",
+};
