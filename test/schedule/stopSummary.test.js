@@ -1,0 +1,53 @@
+import { getStopSummary } from "../../src/schedule/stopSummary.js";
+import { parseDay } from "../../src/utils/calendarDays.js";
+import { buildSchedule } from "../support/feedBuilder.js";
+import { createTrip } from "./tripFixtures.js";
+
+const QUERY = { stopId: "A", mode: "bus", day: parseDay("2027-01-11") };
+
+test("lists lines in natural order", async () => {
+  const lineIds = ["PH1", "10", "A LINE", "2", "1L", "1"];
+  const schedule = await buildSchedule({ trips: lineIds.map((lineId) => createTrip("08:00", { lineId })) });
+
+  expect(getStopSummary(schedule, QUERY).lines.map(({ id }) => id)).toEqual([
+    "1",
+    "1L",
+    "2",
+    "10",
+    "A LINE",
+    "PH1",
+  ]);
+});
+
+test("gives the direction toward the next stop", async () => {
+  const stops = [
+    { id: "A", lat: 21.3, lon: -157.85 },
+    { id: "B", lat: 21.3, lon: -157.86 },
+  ];
+  const schedule = await buildSchedule({ stops, trips: [createTrip("08:00")] });
+
+  expect(getStopSummary(schedule, QUERY).compassPoint).toBe("west");
+});
+
+test("gives no direction for a stop that is served both ways", async () => {
+  const schedule = await buildSchedule({
+    trips: [
+      {
+        stopTimes: [
+          ["S", "08:00"],
+          ["A", "08:05"],
+          ["N", "08:10"],
+        ],
+      },
+      {
+        stopTimes: [
+          ["N", "09:00"],
+          ["A", "09:05"],
+          ["S", "09:10"],
+        ],
+      },
+    ],
+  });
+
+  expect(getStopSummary(schedule, QUERY).compassPoint).toBeNull();
+});

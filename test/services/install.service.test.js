@@ -1,0 +1,92 @@
+import { createAppContext } from "../../src/services/appContext.js";
+import { installSystem } from "../../src/services/install.service.js";
+import { startApp } from "../../src/services/startup.service.js";
+import { listFilePaths } from "../support/testAdapters.js";
+import { createInstalledContext, FEED_PATH, serveTestSystem } from "../support/testSystem.js";
+
+const FEED = {
+  version: "v1",
+  trips: [
+    {
+      stopTimes: [
+        ["A", "08:00"],
+        ["B", "08:10"],
+      ],
+    },
+  ],
+};
+
+async function createEmptyContext() {
+  const testSystem = await serveTestSystem({ feed: FEED });
+  const context = createAppContext(testSystem.adapters);
+  await startApp(context);
+  return { ...testSystem, context };
+}
+
+function getCurrentPath(context) {
+  return `schedules/${context.stores.systems.getState().installedSystems[0].current.fileName}`;
+}
+
+test("an installed system becomes active", async () => {
+  const { context } = await createInstalledContext({ feed: FEED });
+
+  expect(context.stores.systems.getState()).toMatchObject({
+    activeSystemId: "honolulu",
+    installedSystems: [{ systemId: "honolulu", current: { feedVersion: "v1" } }],
+  });
+});
+
+test("progress rises strictly to 100", async () => {
+  const { context, system } = await createEmptyContext();
+  const percents = [];
+
+  await installSystem(context, system, { onProgress: (percent) => percents.push(percent) });
+
+  expect(percents.filter((percent, index) => percent <= percents[index - 1])).toEqual([]);
+  expect(percents.at(-1)).toBe(100);
+});
+
+test("a second install leaves only its own schedule file", async () => {
+  const { context, adapters, system } = await createInstalledContext({ feed: FEED });
+
+  await installSystem(context, system);
+
+  expect(await listFilePaths(adapters.fileSystem)).toEqual([getCurrentPath(context)]);
+});
+
+test.each([
+  ["a refusal", { status: 403 }, "REQUEST_FAILED"],
+  ["a sign-in page", { body: "<html>Sign in</html>" }, "INVALID_ARCHIVE"],
+])("%s fails and leaves no file", async (_fault, route, expectedCode) => {
+  const { context, adapters, server, system } = await createEmptyContext();
+  server.setRoute(FEED_PATH, route);
+
+  await expect(installSystem(context, system)).rejects.toMatchObject({ code: expectedCode });
+  expect(await listFilePaths(adapters.fileSystem)).toEqual([]);
+});
+
+test("a failed commit leaves no file", async () => {
+  const { context, adapters, system } = await createEmptyContext();
+  adapters.storage.setItem = () => Promise.reject(new Error("database or disk is full"));
+
+  await expect(installSystem(context, system)).rejects.toMatchObject({ code: "DISK_FULL" });
+  expect(await listFilePaths(adapters.fileSystem)).toEqual([]);
+});
+
+test("start-up deletes the files that no record names", async () => {
+  const { context, adapters } = await createInstalledContext({ feed: FEED });
+  await adapters.fileSystem.writeFile("schedules/orphan.db", new Uint8Array(1));
+  await adapters.fileSystem.writeFile("downloads/partial.zip", new Uint8Array(1));
+
+  await startApp(createAppContext(adapters));
+
+  expect(await listFilePaths(adapters.fileSystem)).toEqual([getCurrentPath(context)]);
+});
+
+test("start-up deletes nothing when the records are unreadable", async () => {
+  const { context, adapters } = await createInstalledContext({ feed: FEED });
+  adapters.storage.items.set("alanui.systems", "{");
+
+  await expect(startApp(createAppContext(adapters))).rejects.toMatchObject({ code: "STORE_UNREADABLE" });
+  expect(await listFilePaths(adapters.fileSystem)).toEqual([getCurrentPath(context)]);
+});

@@ -1,0 +1,14 @@
+/** Waiting for real I/O in tests that have no screen. */
+import { setTimeout } from "node:timers/promises";
+
+const POLL_INTERVAL_MS = 5;
+const MAX_POLL_COUNT = 4000;
+
+/** Resolves once `isDone()` is truthy. */
+export async function waitUntil(isDone) {
+  for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
+    if (await isDone()) return;
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  throw new Error(`${isDone} stayed false for ${MAX_POLL_COUNT} polls`);
+}
