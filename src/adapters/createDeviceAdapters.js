@@ -1,0 +1,46 @@
+// Everything through which the released app touches the device and the network.
+import { Platform } from "react-native";
+import { WebView } from "react-native-webview";
+import { TRANSIT_SYSTEMS } from "../config/transitSystems.js";
+import { createDeviceApplication } from "./application.js";
+import { createDeviceAppState } from "./appState.js";
+import { createDeviceClock } from "./clock.js";
+import { createDeviceConnectivity } from "./connectivity.js";
+import { createDeviceDatabase } from "./database.js";
+import { createDeviceDocumentPicker } from "./documentPicker.js";
+import { createDeviceDownloader } from "./downloader.js";
+import { createDeviceFileSystem } from "./fileSystem.js";
+import { createDeviceHaptics } from "./haptics.js";
+import { createDeviceHttp } from "./http.js";
+import { createDeviceKeepAwake } from "./keepAwake.js";
+import { createDeviceLinking } from "./linking.js";
+import { createDeviceLocalization } from "./localization.js";
+import { createDeviceLocation } from "./location.js";
+import { createDeviceStorage } from "./storage.js";
+import { AndroidDateTimePicker } from "./views/AndroidDateTimePicker.js";
+import { IosDateTimePicker } from "./views/IosDateTimePicker.js";
+
+export function createDeviceAdapters() {
+  return {
+    database: createDeviceDatabase(),
+    fileSystem: createDeviceFileSystem(),
+    downloader: createDeviceDownloader(),
+    http: createDeviceHttp(),
+    storage: createDeviceStorage(),
+    clock: createDeviceClock(),
+    connectivity: createDeviceConnectivity(),
+    appState: createDeviceAppState(),
+    keepAwake: createDeviceKeepAwake(),
+    localization: createDeviceLocalization(),
+    linking: createDeviceLinking(),
+    haptics: createDeviceHaptics(),
+    location: createDeviceLocation(),
+    documentPicker: createDeviceDocumentPicker(),
+    application: createDeviceApplication(),
+    catalog: TRANSIT_SYSTEMS,
+    views: {
+      DateTimePicker: Platform.OS === "android" ? AndroidDateTimePicker : IosDateTimePicker,
+      WebView,
+    },
+  };
+}
