@@ -28,6 +28,7 @@ const REACT_NATIVE_PACKAGES = [
   "@react-native",
   "@shopify/flash-list",
   "expo",
+  "react-freeze",
   "react-native",
   "standard-navigation",
 ];
@@ -51,10 +52,13 @@ export default {
       displayName: "screens",
       preset: "jest-expo",
       testMatch: SCREEN_TEST_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
-      resolver: "react-native-worklets/jest/resolver.js",
+      resolver: "<rootDir>/test/support/setup/resolver.cjs",
       transformIgnorePatterns: [buildIgnorePattern([...ES_MODULE_PACKAGES, ...REACT_NATIVE_PACKAGES])],
       setupFiles: ["react-native-gesture-handler/jestSetup.js"],
-      setupFilesAfterEnv: ["<rootDir>/test/support/setup/cleanup.js"],
+      // afterEach hooks run in this order: unmount, release resources, check the console.
+      setupFilesAfterEnv: ["nativeMocks", "rendering", "cleanup", "consoleFailures"].map(
+        (name) => `<rootDir>/test/support/setup/${name}.js`,
+      ),
     },
   ],
 };
