@@ -1,0 +1,54 @@
+/**
+ * A database adapter over in-memory SQLite, because expo-sqlite's browser storage holds only five files.
+ * Opening reads the database from `fileSystem`, and closing writes it back.
+ */
+import { fromHex } from "@exodus/bytes/hex.js";
+import { deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
+
+const OPEN_OPTIONS = { useNewConnection: true };
+
+/**
+ * In a browser, getAllAsync returns each BLOB as a view of memory that the next row overwrites. A result
+ * with BLOB columns is therefore selected again, with those columns as hexadecimal text.
+ */
+async function selectRows(connection, sql, parameters) {
+  const rows = await connection.getAllAsync(sql, parameters);
+  for (const column of Object.keys(rows[0] ?? {})) {
+    const hasBlob = (row) => row[column] instanceof Uint8Array;
+    if (!rows.some(hasBlob)) continue;
+    const hexRows = await connection.getAllAsync(`SELECT hex("${column}") AS hex FROM (${sql})`, parameters);
+    rows.forEach((row, rowIndex) => {
+      if (hasBlob(row)) row[column] = fromHex(hexRows[rowIndex].hex);
+    });
+  }
+  return rows;
+}
+
+export function createMemoryDatabase(fileSystem) {
+  async function openConnection(path) {
+    if ((await fileSystem.getFileSize(path)) > 0) {
+      return deserializeDatabaseAsync(await fileSystem.readFile(path), OPEN_OPTIONS);
+    }
+    await fileSystem.writeFile(path, new Uint8Array());
+    return openDatabaseAsync(":memory:", OPEN_OPTIONS);
+  }
+
+  return {
+    async openDatabase(path) {
+      const connection = await openConnection(path);
+      return {
+        execute: (sql) => connection.execAsync(sql),
+        async run(sql, parameters = []) {
+          await connection.runAsync(sql, parameters);
+        },
+        getRows: (sql, parameters = []) => selectRows(connection, sql, parameters),
+        async close() {
+          const bytes = await connection.serializeAsync();
+          await connection.closeAsync();
+          const isDeleted = (await fileSystem.getFileSize(path)) === null;
+          if (bytes && !isDeleted) await fileSystem.writeFile(path, bytes);
+        },
+      };
+    },
+  };
+}

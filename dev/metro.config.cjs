@@ -1,0 +1,11 @@
+// Metro configuration of the dev entry, whose project root is dev/.
+const path = require("node:path");
+const { getDefaultConfig } = require("expo/metro-config");
+
+const config = getDefaultConfig(__dirname);
+// app/, src/ and assets/ are outside the project root.
+config.watchFolders = [path.dirname(__dirname)];
+// In a browser, expo-sqlite loads SQLite as WebAssembly.
+config.resolver.assetExts.push("wasm");
+
+module.exports = config;

@@ -1,0 +1,101 @@
+/** The actions that a scenario receives. docs/development.md lists them. */
+import { DateTime } from "luxon";
+import { TRANSIT_SYSTEMS } from "../../src/config/transitSystems.js";
+import { MS_PER_DAY, MS_PER_MINUTE } from "../../src/utils/calendarDays.js";
+import { parseLocalTime } from "./localTime.js";
+
+const INSTALL_TIMEOUT_MS = 180_000;
+// Transitions that JavaScript drives give no signal when they end.
+const TRANSITION_DURATION_MS = 500;
+
+export function createDriver({
+  page,
+  feed,
+  startTime,
+  outputPrefix,
+  previewUrl,
+  serverUrl,
+  allowConsoleError,
+}) {
+  const context = page.context();
+
+  async function getNow() {
+    return DateTime.fromMillis(await page.evaluate(() => Date.now()), { zone: startTime.zone });
+  }
+
+  async function confirmPicker(mode, value) {
+    const input = page.locator(`input[type=${mode}]`);
+    await input.fill(value);
+    await page.getByTestId("confirm-date-time").click();
+    await input.waitFor({ state: "detached" });
+  }
+
+  return {
+    page,
+    feed,
+    serverUrl,
+    allowConsoleError,
+    getNow,
+    startInstall: () => page.getByText(TRANSIT_SYSTEMS[0].name).first().click(),
+    pickDate: (isoDate) => confirmPicker("date", isoDate),
+    pickTime: (time) => confirmPicker("time", time),
+    openRoute: (href) => page.evaluate((target) => globalThis.preview.router.push(target), href),
+    goBack: () => page.evaluate(() => globalThis.preview.router.back()),
+    goOnline: () => context.setOffline(false),
+
+    // Inactive screens stay in the document.
+    findText: (text) => page.getByText(text).and(page.locator(":visible:not([aria-hidden=true] *)")).first(),
+
+    async waitForInstall() {
+      const tabBar = page.getByRole("tablist");
+      const errorMessage = page.locator("[aria-live]:visible");
+      await tabBar.or(errorMessage).first().waitFor({ timeout: INSTALL_TIMEOUT_MS });
+      if (!(await tabBar.isVisible())) {
+        throw new Error(`The install failed with the message "${await errorMessage.first().innerText()}"`);
+      }
+    },
+
+    async saveScreenshot(name, { delayMs = TRANSITION_DURATION_MS } = {}) {
+      await page.waitForTimeout(delayMs);
+      await page.screenshot({ path: `${outputPrefix}${name}.png` });
+    },
+
+    async scrollDown(distancePx) {
+      const { width, height } = page.viewportSize();
+      await page.mouse.move(width / 2, height * 0.7);
+      await page.mouse.wheel(0, distancePx);
+    },
+
+    async openTab(tabName) {
+      await page.evaluate((href) => {
+        const { router } = globalThis.preview;
+        if (router.canDismiss()) router.dismissAll();
+        router.navigate(href);
+      }, `/${tabName}`);
+      await page.waitForURL(({ pathname }) => pathname === `/${tabName}`);
+    },
+
+    async goOffline() {
+      allowConsoleError(/net::ERR_INTERNET_DISCONNECTED/);
+      // A phone has its fonts and images without a network.
+      await context.route(`${previewUrl}/**`, async (route) =>
+        route.fulfill({ response: await route.fetch() }),
+      );
+      await context.setOffline(true);
+    },
+
+    async setPosition({ lat, lon, accuracyM = 10 }) {
+      await context.setGeolocation({ latitude: lat, longitude: lon, accuracy: accuracyM });
+      await context.grantPermissions(["geolocation"]);
+    },
+
+    async setTime(time) {
+      const now = await getNow();
+      const targetAt = parseLocalTime(time, now).toMillis();
+      // Only fastForward fires timers. At least a minute passes, so that a jump back refreshes the screen too.
+      const durationMs = Math.min(Math.max(targetAt - now.toMillis(), MS_PER_MINUTE), MS_PER_DAY);
+      await context.clock.setSystemTime(new Date(targetAt - durationMs));
+      await context.clock.fastForward(durationMs);
+    },
+  };
+}
