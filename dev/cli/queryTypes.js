@@ -4,6 +4,7 @@ import { findDepartures } from "../../src/schedule/departures.js";
 import { findNearestStops } from "../../src/schedule/nearestStops.js";
 import { findServiceSpans } from "../../src/schedule/serviceSpans.js";
 import { searchStops } from "../../src/schedule/stopSearch.js";
+import { ITINERARY_QUERY_TYPE } from "./itineraryQueryType.js";
 import { DAY_FIELD, INSTANT_FIELD, LAT_FIELD, LON_FIELD, MODE_FIELD } from "./queryFields.js";
 
 export const QUERY_TYPES = {
@@ -51,4 +52,5 @@ export const QUERY_TYPES = {
         name: stop.name,
       })),
   },
+  itineraries: ITINERARY_QUERY_TYPE,
 };

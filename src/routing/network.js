@@ -1,0 +1,48 @@
+/** The routes that run in a time range. Network time counts seconds from `startAt`, across service days. */
+import { getServiceDayStart, listServiceDays } from "../schedule/serviceDays.js";
+import { MS_PER_HOUR, MS_PER_SECOND } from "../utils/calendarDays.js";
+import { getOrCreate, getOrCreateBounded, memoizeByObject } from "../utils/collections.js";
+import { listChainTrips } from "./chains.js";
+import { createRoute } from "./routes.js";
+
+const MAX_CACHED_NETWORK_COUNT = 4;
+
+const getNetworkCache = memoizeByObject(() => new Map());
+
+function buildRoutes(schedule, modes, startAt, endAt) {
+  const { lines, trips } = schedule;
+  const patterns = schedule.patterns.filter((pattern) => modes.includes(lines[pattern.lineIndex].mode));
+  const routesByKey = new Map();
+  for (const serviceDay of listServiceDays(schedule, startAt, endAt)) {
+    const dayStartAt = getServiceDayStart(schedule, serviceDay);
+    const fromSec = (startAt - dayStartAt) / MS_PER_SECOND;
+    const toSec = (endAt - dayStartAt) / MS_PER_SECOND;
+    for (const tripIndexes of listChainTrips(schedule, { patterns, serviceDay, fromSec, toSec })) {
+      const key = tripIndexes.map((tripIndex) => trips.patternIndexes[tripIndex]).join();
+      const route = getOrCreate(routesByKey, key, () => createRoute(schedule, routesByKey.size, tripIndexes));
+      route.chainSources.push({ tripIndexes, serviceDay, dayStartSec: -fromSec });
+    }
+  }
+  return [...routesByKey.values()];
+}
+
+function buildNetwork(schedule, modes, startAt, endAt) {
+  const routes = buildRoutes(schedule, modes, startAt, endAt);
+  const visitsByStop = schedule.stops.map(() => []);
+  for (const route of routes) {
+    for (const visit of route.visits) visitsByStop[visit.stopIndex].push(visit);
+  }
+  return { schedule, startAt, routes, visitsByStop };
+}
+
+/** Returns a network of `modes` that covers [fromAt, toAt]. Its range is whole hours, so that queries share it. */
+export function getNetwork(schedule, modes, fromAt, toAt) {
+  const startAt = Math.floor(fromAt / MS_PER_HOUR) * MS_PER_HOUR;
+  const endAt = (Math.floor(toAt / MS_PER_HOUR) + 1) * MS_PER_HOUR;
+  return getOrCreateBounded(
+    getNetworkCache(schedule),
+    `${[...modes].sort()} ${startAt} ${endAt}`,
+    () => buildNetwork(schedule, modes, startAt, endAt),
+    MAX_CACHED_NETWORK_COUNT,
+  );
+}

@@ -1,0 +1,180 @@
+/**
+ * One round-based earliest-arrival search (RAPTOR: Delling, Pajor and Werneck, 2012), in either direction.
+ * Times and positions are signed. Round `n` holds the best values that at most `n` rides achieve:
+ *
+ *   exitSecs        by stop: when the search gets off a vehicle there
+ *   entrySecs       by stop: when it can get on the next vehicle there, after the transfer or the endpoint walk
+ *   entryPositions  by route: the first position at which it got on
+ *   targetSec       when it reaches the target endpoint
+ *
+ * The rounds of a search in the opposite direction prune this one. The two have opposite signs, so their paths can
+ * join at a stop only if their times there sum to 0 or less.
+ */
+import { memoizeByObject } from "../utils/collections.js";
+import { FORWARD } from "./directions.js";
+import { findFirstChain, getChainGroups, getEntrySec, getExitSec } from "./routes.js";
+import { listTransfers } from "./transfers.js";
+
+/** Greater than every time and position, and small enough for an Int32Array. */
+export const UNREACHED = 2 ** 29;
+
+function createRound({ schedule, routes }, value) {
+  const stopSecs = new Int32Array(schedule.stops.length).fill(value);
+  const entryPositions = new Int32Array(routes.length).fill(value);
+  return { exitSecs: stopSecs, entrySecs: stopSecs, entryPositions, targetSec: value };
+}
+
+/** Read-only rounds: one that has reached nothing, and one that prunes nothing as the opposite round. */
+const getEmptyRound = memoizeByObject((network) => createRound(network, UNREACHED));
+const getUnboundedRound = memoizeByObject((network) => createRound(network, -UNREACHED));
+
+/** Returns the routes that visit `stopIndexes` and lead to the opposite search, and the first such position of each. */
+function collectRoutes({ network, direction }, stopIndexes, oppositePositions) {
+  const { visitsByStop } = network;
+  const routeIndexes = [];
+  const startPositions = getEmptyRound(network).entryPositions.slice();
+  for (let index = 0; index < stopIndexes.length; index++) {
+    const visits = visitsByStop[stopIndexes[index]];
+    for (let visitIndex = 0; visitIndex < visits.length; visitIndex++) {
+      const { routeIndex, position } = visits[visitIndex];
+      const signedPosition = direction * position;
+      const startPosition = startPositions[routeIndex];
+      if (signedPosition >= startPosition || signedPosition + oppositePositions[routeIndex] >= 0) continue;
+      if (startPosition === UNREACHED) routeIndexes.push(routeIndex);
+      startPositions[routeIndex] = signedPosition;
+    }
+  }
+  return { routeIndexes, startPositions };
+}
+
+/** Returns the first exit at `position` that is `minExitSec` or later, among the chains from `startIndex` on. */
+function findExitInWindow(chains, startIndex, position, minExitSec) {
+  for (let index = startIndex; index < chains.length; index++) {
+    const exitSec = getExitSec(chains[index], position);
+    if (exitSec >= minExitSec) return exitSec;
+  }
+  return UNREACHED;
+}
+
+/** Rides the earliest reachable of `chains` from `startPosition` until before `endPosition`, both unsigned. */
+function scanChains(scan, visits, chains, startPosition, endPosition) {
+  const { direction, minExitSec, maxEntrySec } = scan.search;
+  const { exitSecs, entryPositions } = scan.round;
+  const { readySecs, previousExitSecs, oppositeEntrySecs, maxSec, exitStopIndexes } = scan;
+  const isForward = direction === FORWARD;
+  let chain = null;
+  let chainIndex = chains.length;
+  for (let position = startPosition; position !== endPosition; position += direction) {
+    const visit = visits[position];
+    const { stopIndex } = visit;
+    if (chain !== null && (isForward ? visit.canAlight : visit.canBoard)) {
+      let exitSec = getExitSec(chain, position);
+      if (exitSec < minExitSec) exitSec = findExitInWindow(chains, chainIndex + 1, position, minExitSec);
+      if (exitSec <= maxSec && exitSec + oppositeEntrySecs[stopIndex] <= 0 && exitSec < exitSecs[stopIndex]) {
+        if (exitSecs[stopIndex] === previousExitSecs[stopIndex]) exitStopIndexes.push(stopIndex);
+        exitSecs[stopIndex] = exitSec;
+      }
+    }
+
+    if (chainIndex === 0) continue;
+    const readySec = readySecs[stopIndex];
+    if (readySec > maxSec || readySec > getEntrySec(chains[chainIndex - 1], position)) continue;
+    if (!(isForward ? visit.canBoard : visit.canAlight)) continue;
+    const earlierIndex = findFirstChain(chains, chainIndex - 1, position, readySec);
+    if (getEntrySec(chains[earlierIndex], position) > maxEntrySec) continue;
+    chainIndex = earlierIndex;
+    chain = chains[chainIndex];
+    entryPositions[visit.routeIndex] = Math.min(entryPositions[visit.routeIndex], direction * position);
+  }
+}
+
+/** Adds one ride from `stopIndexes` to `scan.round`, and lists the stops that it improves in `scan.exitStopIndexes`. */
+function scanRoutes(scan, stopIndexes, oppositePositions) {
+  const { network, direction } = scan.search;
+  const { routeIndexes, startPositions } = collectRoutes(scan.search, stopIndexes, oppositePositions);
+  for (const routeIndex of routeIndexes) {
+    const route = network.routes[routeIndex];
+    const terminalPosition = direction === FORWARD ? route.visits.length - 1 : 0;
+    const startPosition = Math.abs(startPositions[routeIndex]);
+    const endPosition = Math.abs(Math.min(terminalPosition, -oppositePositions[routeIndex])) + direction;
+    for (const chains of getChainGroups(network.schedule, route, direction)) {
+      scanChains(scan, route.visits, chains, startPosition, endPosition);
+    }
+  }
+}
+
+/** Adds one transfer from `scan.exitStopIndexes` to `scan.round`. Returns the stops that it improves. */
+function relaxTransfers({ search, round, readySecs, exitStopIndexes }, oppositeExitSecs) {
+  const { exitSecs, entrySecs } = round;
+  const maxSec = Math.min(search.maxTargetSec, round.targetSec);
+  const entryStopIndexes = [];
+  for (let index = 0; index < exitStopIndexes.length; index++) {
+    const exitSec = exitSecs[exitStopIndexes[index]];
+    if (exitSec > maxSec) continue;
+    const transfers = listTransfers(search.transferTable, exitStopIndexes[index]);
+    for (let transferIndex = 0; transferIndex < transfers.length; transferIndex++) {
+      const { stopIndex, durationSec } = transfers[transferIndex];
+      const entrySec = exitSec + durationSec;
+      const bestSec = entrySecs[stopIndex];
+      if (entrySec >= bestSec || entrySec > maxSec || entrySec + oppositeExitSecs[stopIndex] > 0) continue;
+      if (bestSec === readySecs[stopIndex]) entryStopIndexes.push(stopIndex);
+      entrySecs[stopIndex] = entrySec;
+    }
+  }
+  return entryStopIndexes;
+}
+
+function updateTarget({ targetWalks, maxTargetSec }, round) {
+  for (const { stopIndex, durationSec } of targetWalks) {
+    const targetSec = round.exitSecs[stopIndex] + durationSec;
+    if (targetSec < round.targetSec && targetSec <= maxTargetSec) round.targetSec = targetSec;
+  }
+}
+
+function createSourceRound({ network, sourceWalks }, startSec) {
+  const { exitSecs, entryPositions } = getEmptyRound(network);
+  const entrySecs = exitSecs.slice();
+  for (const { stopIndex, durationSec } of sourceWalks) entrySecs[stopIndex] = startSec + durationSec;
+  return { exitSecs, entrySecs, entryPositions, targetSec: UNREACHED };
+}
+
+function copyRound({ exitSecs, entrySecs, entryPositions, targetSec }) {
+  return {
+    exitSecs: exitSecs.slice(),
+    entrySecs: entrySecs.slice(),
+    entryPositions: entryPositions.slice(),
+    targetSec,
+  };
+}
+
+/**
+ * Returns rounds 0 to `roundCount` of a search that leaves its source at `startSec`, for paths of at most
+ * `maxRideCount` rides. A round that `oppositeRounds` lacks prunes nothing.
+ */
+export function runRaptor(
+  search,
+  { startSec, maxRideCount, roundCount = maxRideCount, oppositeRounds = [] },
+) {
+  const getOppositeRound = (rideCount) => oppositeRounds[rideCount] ?? getUnboundedRound(search.network);
+  const rounds = [createSourceRound(search, startSec)];
+  let markedStopIndexes = search.sourceWalks.map((walk) => walk.stopIndex);
+  for (let rideCount = 1; rideCount <= roundCount; rideCount++) {
+    const previousRound = rounds[rideCount - 1];
+    const remainingRideCount = maxRideCount - rideCount;
+    const oppositeRound = getOppositeRound(remainingRideCount);
+    const scan = {
+      search,
+      round: copyRound(previousRound),
+      readySecs: previousRound.entrySecs,
+      previousExitSecs: previousRound.exitSecs,
+      oppositeEntrySecs: oppositeRound.entrySecs,
+      maxSec: Math.min(search.maxTargetSec, previousRound.targetSec),
+      exitStopIndexes: [],
+    };
+    scanRoutes(scan, markedStopIndexes, getOppositeRound(remainingRideCount + 1).entryPositions);
+    updateTarget(search, scan.round);
+    if (remainingRideCount > 0) markedStopIndexes = relaxTransfers(scan, oppositeRound.exitSecs);
+    rounds.push(scan.round);
+  }
+  return rounds;
+}

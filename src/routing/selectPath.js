@@ -1,0 +1,118 @@
+/**
+ * Selects, among the paths that achieve one Pareto optimum, the one with the least walking and then the least riding.
+ * The optimum's backward rounds confine this forward pass to the stops and routes of such paths.
+ *
+ * A path is `{ walk, readySec, walkDistanceM, rideDurationSec, ride }`: it ends with `walk`, which follows `ride`
+ * (null at the origin). A ride is `{ previousPath, visits, chain, boardPosition, alightPosition }`.
+ */
+import { getOrCreate } from "../utils/collections.js";
+import { FORWARD } from "./directions.js";
+import { findFirstChain, getChainGroups, getEntrySec, getExitSec } from "./routes.js";
+import { listTransfers } from "./transfers.js";
+
+/** Among equal paths, the one that is ready first has the most slack for its next ride. */
+function comparePaths(left, right) {
+  return (
+    left.walkDistanceM - right.walkDistanceM ||
+    left.rideDurationSec - right.rideDurationSec ||
+    left.readySec - right.readySec
+  );
+}
+
+/** Returns a Map from each chain that `paths` can board to its `visits` and the best path at each position. */
+function collectBoardings({ network }, paths, backwardRound) {
+  const boardingsByChain = new Map();
+  for (const path of paths) {
+    const maxDepartureSec = -backwardRound.exitSecs[path.walk.stopIndex];
+    for (const { routeIndex, position, canBoard } of network.visitsByStop[path.walk.stopIndex]) {
+      const lastPosition = -backwardRound.entryPositions[routeIndex];
+      if (!canBoard || position >= lastPosition) continue;
+      const route = network.routes[routeIndex];
+      const createBoardings = () => ({ visits: route.visits, lastPosition, pathsByPosition: new Map() });
+      for (const chains of getChainGroups(network.schedule, route, FORWARD)) {
+        let index = findFirstChain(chains, chains.length, position, path.readySec);
+        for (; index < chains.length && getEntrySec(chains[index], position) <= maxDepartureSec; index++) {
+          const { pathsByPosition } = getOrCreate(boardingsByChain, chains[index], createBoardings);
+          const bestPath = pathsByPosition.get(position);
+          if (!bestPath || comparePaths(path, bestPath) < 0) pathsByPosition.set(position, path);
+        }
+      }
+    }
+  }
+  return boardingsByChain;
+}
+
+/** Returns whether boarding after `path` is better than having been on board for `onBoardSec` after `onBoardPath`. */
+function isBetterBoarding(path, onBoardPath, onBoardSec) {
+  const difference =
+    path.walkDistanceM - onBoardPath.walkDistanceM ||
+    path.rideDurationSec - (onBoardPath.rideDurationSec + onBoardSec);
+  return difference < 0;
+}
+
+/** Returns the best ride to each position of each chain from which `backwardRound` reaches the destination. */
+function listRides(boardingsByChain, backwardRound) {
+  const rides = [];
+  boardingsByChain.forEach(({ visits, lastPosition, pathsByPosition }, chain) => {
+    let boardPosition = Math.min(...pathsByPosition.keys());
+    let previousPath = pathsByPosition.get(boardPosition);
+    for (let position = boardPosition + 1; position <= lastPosition; position++) {
+      const { stopIndex, canAlight } = visits[position];
+      if (canAlight && getExitSec(chain, position) <= -backwardRound.entrySecs[stopIndex]) {
+        rides.push({ previousPath, visits, chain, boardPosition, alightPosition: position });
+      }
+      const path = pathsByPosition.get(position);
+      if (!path) continue;
+      const onBoardSec = getEntrySec(chain, position) - getEntrySec(chain, boardPosition);
+      if (isBetterBoarding(path, previousPath, onBoardSec)) {
+        boardPosition = position;
+        previousPath = path;
+      }
+    }
+  });
+  return rides;
+}
+
+/** Returns a path for each ride and each of `listWalks(stopIndex)` after it that ends by `getMaxReadySec(walk)`. */
+function appendWalks(rides, listWalks, getMaxReadySec) {
+  const paths = [];
+  for (const ride of rides) {
+    const { previousPath, visits, chain, boardPosition, alightPosition } = ride;
+    const arrivalSec = getExitSec(chain, alightPosition);
+    const rideDurationSec = previousPath.rideDurationSec + arrivalSec - getEntrySec(chain, boardPosition);
+    for (const walk of listWalks(visits[alightPosition].stopIndex)) {
+      const readySec = arrivalSec + walk.durationSec;
+      if (readySec > getMaxReadySec(walk)) continue;
+      const walkDistanceM = previousPath.walkDistanceM + walk.distanceM;
+      paths.push({ walk, readySec, walkDistanceM, rideDurationSec, ride });
+    }
+  }
+  return paths;
+}
+
+/** Returns the best path of the forward `search` with the optimum's departure, arrival and ride count. */
+export function selectPath(search, { departureSec, arrivalSec, rideCount, backwardRounds }) {
+  const listTransfersAt = (stopIndex) => listTransfers(search.transferTable, stopIndex);
+  const listTargetWalksAt = (stopIndex) => search.targetWalks.filter((walk) => walk.stopIndex === stopIndex);
+  const getMaxDepartureSec = (remainingCount, walk) =>
+    -backwardRounds[remainingCount].exitSecs[walk.stopIndex];
+
+  let paths = search.sourceWalks
+    .filter((walk) => departureSec + walk.durationSec <= getMaxDepartureSec(rideCount, walk))
+    .map((walk) => ({
+      walk,
+      readySec: departureSec + walk.durationSec,
+      walkDistanceM: walk.distanceM,
+      rideDurationSec: 0,
+      ride: null,
+    }));
+  for (let remainingCount = rideCount - 1; remainingCount >= 0; remainingCount--) {
+    const boardingsByChain = collectBoardings(search, paths, backwardRounds[remainingCount + 1]);
+    const rides = listRides(boardingsByChain, backwardRounds[remainingCount]);
+    paths =
+      remainingCount > 0
+        ? appendWalks(rides, listTransfersAt, (walk) => getMaxDepartureSec(remainingCount, walk))
+        : appendWalks(rides, listTargetWalksAt, () => arrivalSec);
+  }
+  return paths.reduce((best, path) => (comparePaths(path, best) < 0 ? path : best));
+}
