@@ -1,8 +1,10 @@
 /** The root layout: a stack of screens over the tabs. */
 import { Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
+import { AlarmWatcher } from "../src/components/alarm/AlarmWatcher.js";
 import { StartupGate } from "../src/components/shell/StartupGate.js";
 import { ToastHost } from "../src/components/shell/ToastHost.js";
+import { SyncWatcher } from "../src/components/sync/SyncWatcher.js";
 
 const SCREEN_OPTIONS = { headerShown: false };
 
@@ -12,6 +14,8 @@ export default function RootLayout() {
       <StatusBar style="dark" />
       <StartupGate>
         <Stack screenOptions={SCREEN_OPTIONS} />
+        <AlarmWatcher />
+        <SyncWatcher />
       </StartupGate>
       <ToastHost />
     </>

@@ -8,6 +8,7 @@ import { createFakeDocumentPicker } from "../fakes/documentPicker.js";
 import { createFakeHaptics } from "../fakes/haptics.js";
 import { createFakeKeepAwake } from "../fakes/keepAwake.js";
 import { createFakeLinking } from "../fakes/linking.js";
+import { createFakeNotifications } from "../fakes/notifications.js";
 import { createFakeStorage } from "../fakes/storage.js";
 import { createMemoryDatabase } from "./database.js";
 import { DateTimePicker } from "./DateTimePicker.js";
@@ -17,11 +18,12 @@ import { createMemoryFileSystem } from "./fileSystem.js";
 import { WebView } from "./WebView.js";
 
 export function createBrowserAdapters() {
+  const clock = createDeviceClock();
   const fileSystem = createMemoryFileSystem();
   const adapters = {
     application: { ...createDeviceApplication(), platform: "ios" },
     appState: createBrowserAppState(),
-    clock: createDeviceClock(),
+    clock,
     connectivity: createBrowserConnectivity(),
     database: createMemoryDatabase(fileSystem),
     documentPicker: createFakeDocumentPicker(),
@@ -33,6 +35,7 @@ export function createBrowserAdapters() {
     linking: createFakeLinking(),
     localization: createDeviceLocalization(),
     location: createBrowserLocation(),
+    notifications: createFakeNotifications(clock),
     storage: createFakeStorage(),
     views: { DateTimePicker, WebView },
   };

@@ -16,6 +16,8 @@ import { createDeviceKeepAwake } from "./keepAwake.js";
 import { createDeviceLinking } from "./linking.js";
 import { createDeviceLocalization } from "./localization.js";
 import { createDeviceLocation } from "./location.js";
+import { createDeviceNotifications } from "./notifications.js";
+import { createDevicePlaces } from "./places.js";
 import { createDeviceStorage } from "./storage.js";
 import { AndroidDateTimePicker } from "./views/AndroidDateTimePicker.js";
 import { IosDateTimePicker } from "./views/IosDateTimePicker.js";
@@ -35,6 +37,8 @@ export function createDeviceAdapters() {
     linking: createDeviceLinking(),
     haptics: createDeviceHaptics(),
     location: createDeviceLocation(),
+    notifications: createDeviceNotifications(),
+    places: createDevicePlaces(),
     documentPicker: createDeviceDocumentPicker(),
     application: createDeviceApplication(),
     catalog: TRANSIT_SYSTEMS,

@@ -55,6 +55,8 @@ const styles = StyleSheet.create({
   input: {
     flex: 1,
     minWidth: 0,
+    outlineWidth: 0,
+    outlineStyle: "solid",
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACING.sm,
     fontFamily: FONT_FAMILIES.regular,

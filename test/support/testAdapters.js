@@ -12,6 +12,7 @@ import { createFakeKeepAwake } from "../../dev/fakes/keepAwake.js";
 import { createFakeLinking } from "../../dev/fakes/linking.js";
 import { createFakeLocalization } from "../../dev/fakes/localization.js";
 import { createFakeLocation } from "../../dev/fakes/location.js";
+import { createFakeNotifications } from "../../dev/fakes/notifications.js";
 import { createFakeStorage } from "../../dev/fakes/storage.js";
 import { createTemporaryDirectory } from "./temporaryDirectory.js";
 
@@ -20,6 +21,7 @@ export const DEFAULT_NOW_AT = Date.parse("2027-01-11T07:00:00-10:00");
 
 export function createTestAdapters(overrides = {}) {
   const rootDirectory = createTemporaryDirectory();
+  const clock = overrides.clock ?? createFakeClock(DEFAULT_NOW_AT);
 
   return {
     database: createNodeDatabase(rootDirectory),
@@ -27,7 +29,7 @@ export function createTestAdapters(overrides = {}) {
     downloader: createNodeDownloader(rootDirectory),
     http: createNodeHttp(),
     storage: createFakeStorage(),
-    clock: createFakeClock(DEFAULT_NOW_AT),
+    clock,
     connectivity: createFakeConnectivity(),
     appState: createFakeAppState(),
     keepAwake: createFakeKeepAwake(),
@@ -35,6 +37,8 @@ export function createTestAdapters(overrides = {}) {
     linking: createFakeLinking(),
     haptics: createFakeHaptics(),
     location: createFakeLocation(),
+    notifications: createFakeNotifications(clock),
+    places: { searchUrl: "", apiKey: "" },
     documentPicker: createFakeDocumentPicker(),
     application: { platform: "ios", version: "1.0.0" },
     catalog: [],

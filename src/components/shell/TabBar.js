@@ -1,5 +1,6 @@
-/** The bottom tab bar. Each tab's `title` and Ionicons `iconName` come from its screen options. */
+/** The bottom tab bar. */
 import { StyleSheet, View } from "react-native";
+import { useLocale } from "../../hooks/useLocale.js";
 import { COLORS } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
 import { MAX_BAR_FONT_SCALE } from "../../theme/typography.js";
@@ -7,20 +8,31 @@ import { AppText } from "../AppText.js";
 import { Icon } from "../Icon.js";
 import { Touchable } from "../Touchable.js";
 
-export function TabBar({ state, descriptors, navigation, insets }) {
+/** The Ionicons name of each tab, in the order of the bar. */
+const TAB_ICONS = {
+  map: "map",
+  lines: "git-branch",
+  stops: "location",
+  route: "navigate",
+  favorites: "star",
+  more: "grid",
+};
+
+export function TabBar({ state, navigation, insets }) {
+  const { t } = useLocale();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map((route, index) => {
-        const { title, iconName } = descriptors[route.key].options;
-        const isSelected = index === state.index;
+      {Object.entries(TAB_ICONS).map(([name, iconName]) => {
+        const title = t(`shell.tabs.${name}`);
+        const isSelected = name === state.routes[state.index].name;
         const color = isSelected ? COLORS.primary : COLORS.textSubtle;
         return (
           <Touchable
-            key={route.key}
+            key={name}
             role="tab"
             aria-label={title}
             aria-selected={isSelected}
-            onPress={() => navigation.navigate(route.name, route.params)}
+            onPress={() => navigation.navigate(name, undefined, { merge: true })}
             style={styles.tab}
           >
             <Icon name={isSelected ? iconName : `${iconName}-outline`} size={23} color={color} />

@@ -6,21 +6,36 @@ import { useRecordRecentStop } from "../../hooks/useRecentStops.js";
 import { useStop } from "../../hooks/useStop.js";
 import { useStopDescription } from "../../hooks/useStopDescription.js";
 import { joinDetails } from "../../i18n/valueFormats.js";
+import { AdvisoryNotes } from "../advisories/AdvisoryNotes.js";
+import { FavoriteButton } from "../favorites/FavoriteButton.js";
+import { MiniMap } from "../maps/MiniMap.js";
+import { NearbySection } from "../nearby/NearbySection.js";
 import { NotFoundScreen } from "../NotFoundScreen.js";
 import { Screen, ScreenScroll } from "../Screen.js";
+import { ExpiryNote } from "../sync/ExpiryNote.js";
 import { AgencyPageLink } from "./AgencyPageLink.js";
+import { StopActions } from "./StopActions.js";
 import { StopSchedule } from "./StopSchedule.js";
 
 function StopContent({ stop, mode, initialLineId, initialAt }) {
-  const { name, details } = useStopDescription({ stop, mode, day: useCurrentDay() });
+  const { name, details, lines } = useStopDescription({ stop, mode, day: useCurrentDay() });
   const [line, setLineId] = useLineFilter({ stopId: stop.id, mode, initialLineId });
   useRecordRecentStop({ stopId: stop.id, mode });
   return (
-    <Screen title={name} subtitle={joinDetails(details)}>
+    <Screen
+      title={name}
+      subtitle={joinDetails(details)}
+      action={<FavoriteButton target={{ kind: "stop", stop, mode, line }} />}
+    >
       <ScreenScroll>
+        <ExpiryNote />
+        <AdvisoryNotes stops={[stop]} lines={line ? [line] : lines} />
         <StopSchedule stop={stop} mode={mode} line={line} initialAt={initialAt} onChangeLine={setLineId} />
         <AgencyPageLink url={stop.url} />
+        <MiniMap mode={mode} pins={[{ position: stop, kind: "stop", label: name }]} />
+        <NearbySection position={stop} />
       </ScreenScroll>
+      <StopActions stop={stop} mode={mode} />
     </Screen>
   );
 }

@@ -1,0 +1,5 @@
+// A notifications adapter that delivers by the given clock.
+
+export function createFakeNotifications() {
+  return {};
+}

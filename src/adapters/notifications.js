@@ -1,0 +1,5 @@
+// The notifications adapter over expo-notifications.
+
+export function createDeviceNotifications() {
+  return {};
+}

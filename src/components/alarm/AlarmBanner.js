@@ -1,0 +1,5 @@
+/** The active alarm, with Cancel. */
+
+export function AlarmBanner() {
+  return null;
+}

@@ -1,0 +1,5 @@
+/** The alarm section of Settings. */
+
+export function AlarmSettings() {
+  return null;
+}

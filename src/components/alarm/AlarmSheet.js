@@ -1,0 +1,5 @@
+/** The sheet that sets an arrival alarm. */
+
+export function AlarmSheet() {
+  return null;
+}

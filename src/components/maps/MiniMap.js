@@ -1,0 +1,5 @@
+/** The map of a stop, a line or an itinerary. */
+
+export function MiniMap() {
+  return null;
+}

@@ -1,0 +1,5 @@
+/** Restaurants and attractions near a stop. */
+
+export function NearbySection() {
+  return null;
+}

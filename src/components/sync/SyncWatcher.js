@@ -1,0 +1,5 @@
+/** Checks for a new schedule and switches to a pending one. */
+
+export function SyncWatcher() {
+  return null;
+}
