@@ -3,7 +3,7 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { useLocale } from "../hooks/useLocale.js";
 import { COLORS } from "../theme/colors.js";
 import { RADIUS, SPACING, TOUCH_TARGET } from "../theme/layout.js";
-import { FONT_FAMILIES, MAX_FONT_SCALE } from "../theme/typography.js";
+import { MAX_FONT_SCALE, TYPOGRAPHY } from "../theme/typography.js";
 import { Icon } from "./Icon.js";
 import { IconButton } from "./IconButton.js";
 
@@ -59,8 +59,7 @@ const styles = StyleSheet.create({
     outlineStyle: "solid",
     minHeight: TOUCH_TARGET,
     paddingHorizontal: SPACING.sm,
-    fontFamily: FONT_FAMILIES.regular,
-    fontSize: 16,
+    ...TYPOGRAPHY.input,
     color: COLORS.text,
   },
 });

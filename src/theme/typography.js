@@ -23,6 +23,7 @@ export const TYPOGRAPHY = {
   },
   heading: { fontFamily: FONT_FAMILIES.semibold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },
   label: { fontFamily: FONT_FAMILIES.semibold, fontSize: 15, lineHeight: 20 },
+  input: { fontFamily: FONT_FAMILIES.regular, fontSize: 16 },
   body: { fontFamily: FONT_FAMILIES.regular, fontSize: 15, lineHeight: 21 },
   captionStrong: { fontFamily: FONT_FAMILIES.semibold, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: FONT_FAMILIES.regular, fontSize: 13, lineHeight: 18 },
