@@ -7,8 +7,10 @@ export const IMPORT_LIMITS = {
   maxUnzippedBytes: 2048 * BYTES_PER_MB,
   maxCentralDirectoryBytes: BYTES_PER_MB,
   maxRowBytes: BYTES_PER_MB,
-  // Per file. In practice only stop_times.txt comes near it.
-  maxRowCount: 15_000_000,
+  maxStopTimeCount: 15_000_000,
+  maxShapePointCount: 15_000_000,
   // Applies to trips.txt and again after frequency expansion.
   maxTripCount: 5_000_000,
+  // Applies to each other file. Their rows become objects, which take far more memory than a stop time.
+  maxOtherRowCount: 2_000_000,
 };

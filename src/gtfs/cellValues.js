@@ -4,6 +4,8 @@
 export const BLANK_TIME = -1;
 export const MALFORMED_TIME = -2;
 
+// V8 copies a shorter substring.
+const MIN_SLICED_LENGTH = 13;
 const TIME_PATTERN = /^(\d{1,3}):([0-5]\d)(?::([0-5]\d))?$/;
 
 /** Returns the seconds of `H:MM:SS` or `H:MM`, BLANK_TIME or MALFORMED_TIME. */
@@ -17,7 +19,7 @@ export function parseServiceTime(cell) {
 /** Returns the number in `cell`, or NaN. Unlike `Number`, it does not read a blank cell as 0. */
 export function parseNumber(cell) {
   const value = +cell;
-  return value === 0 && cell.trim() === "" ? NaN : value;
+  return value === 0 && isBlankCell(cell) ? NaN : value;
 }
 
 /** Returns degrees in [-maxDegrees, maxDegrees], or NaN. A comma can only be the decimal separator. */
@@ -38,7 +40,7 @@ export function parseWebUrl(text) {
 
 /** Returns a copy of `text`. In V8 a substring retains the whole chunk that it was sliced from. */
 export function copyText(text) {
-  return ` ${text}`.slice(1);
+  return text.length < MIN_SLICED_LENGTH ? text : ` ${text}`.slice(1);
 }
 
 /** Orders by UTF-16 code unit, which is the same in every locale. */
@@ -51,6 +53,10 @@ export function compareIds(left, right) {
   return compareText(left.id, right.id);
 }
 
+function isBlankCell(cell) {
+  return cell.trim() === "";
+}
+
 export function isBlankRow(cells) {
-  return cells.every((cell) => cell.trim() === "");
+  return cells.every(isBlankCell);
 }

@@ -2,7 +2,7 @@
 
 // A prime small enough that its product with a 32-bit hash is an exact double.
 const HASH_MULTIPLIER = 1_000_003;
-const COLUMN_MULTIPLIER = 16_382;
+const COLUMN_MULTIPLIER = 16_381;
 
 function hashColumns(firstColumn, secondColumn, length) {
   let hash = length;
@@ -36,15 +36,25 @@ function concatenateColumns(firstColumn, secondColumn, length) {
  */
 export function createColumnPool(createEntry) {
   const buckets = new Map();
-  return function internColumns(firstColumn, secondColumn, length) {
+  let lastNode = null;
+
+  function internNode(firstColumn, secondColumn, length) {
     const hash = hashColumns(firstColumn, secondColumn, length);
     const firstNode = buckets.get(hash);
     for (let node = firstNode; node; node = node.nextNode) {
-      if (hasEqualColumns(node.values, firstColumn, secondColumn, length)) return node.entry;
+      if (hasEqualColumns(node.values, firstColumn, secondColumn, length)) return node;
     }
     const values = concatenateColumns(firstColumn, secondColumn, length);
-    const entry = createEntry(values);
-    buckets.set(hash, { values, entry, nextNode: firstNode });
-    return entry;
+    const node = { values, entry: createEntry(values), nextNode: firstNode };
+    buckets.set(hash, node);
+    return node;
+  }
+
+  return function internColumns(firstColumn, secondColumn, length) {
+    // Consecutive trips are often alike, and a comparison that fails usually fails early.
+    if (!lastNode || !hasEqualColumns(lastNode.values, firstColumn, secondColumn, length)) {
+      lastNode = internNode(firstColumn, secondColumn, length);
+    }
+    return lastNode.entry;
   };
 }

@@ -24,9 +24,20 @@ function trimQuotedCells(text, delimiter) {
 
 function parseText(text, delimiter) {
   const hasQuotes = text.includes('"');
-  // With a guessed newline, papaparse merges rows that have mixed line endings. A CR stays in the last cell.
-  const config = { delimiter, newline: "\n", fastMode: !hasQuotes };
-  return Papa.parse(hasQuotes ? trimQuotedCells(text, delimiter) : text, config);
+  const results = [];
+  Papa.parse(hasQuotes ? trimQuotedCells(text, delimiter) : text, {
+    delimiter,
+    // With a guessed newline, papaparse merges rows that have mixed line endings. A CR stays in the last cell.
+    newline: "\n",
+    fastMode: !hasQuotes,
+    // V8 allocates the parser in the old generation and promotes whatever it still references. Taking the rows
+    // and aborting, which drops the text, keeps both short-lived.
+    chunk({ data, errors }, parser) {
+      results.push({ rows: data.splice(0), errors });
+      parser.abort();
+    },
+  });
+  return results.pop();
 }
 
 /** Returns the offset after the last line feed in `bytes` before `end`, or 0. */
@@ -45,7 +56,8 @@ function findOpenRowStart(bytes, end, cells) {
 
 /**
  * Returns `readBatch()`, which reads up to `chunkBytes` with `readChunk` and returns
- * `{ rows, firstRowNumber, isLast }`. Cells are not trimmed, and empty rows are included.
+ * `{ rows, firstRowNumber, isLast, error }`. Cells are not trimmed, and empty rows are included. `error` describes
+ * a malformed row that follows `rows`. The caller throws it after those, so that the first fault is reported.
  */
 export function createCsvReader(readChunk, { fileName, chunkBytes }) {
   const { maxRowBytes } = IMPORT_LIMITS;
@@ -62,20 +74,25 @@ export function createCsvReader(readChunk, { fileName, chunkBytes }) {
     // Before the header, the delimiter is unknown and every row is empty.
     if (delimiter === undefined) return { rows: text.split("\n").slice(1).fill([]), end };
 
-    const { data: rows, errors } = parseText(isLast ? `${text}\n` : text, delimiter);
+    const { rows, errors } = parseText(isLast ? `${text}\n` : text, delimiter);
     const lastCells = rows.pop();
     const [error] = errors;
     if (!error) return { rows, end };
     const isUnclosed = error.code === "MissingQuotes";
     if (isUnclosed && !isLast) return { rows, end: findOpenRowStart(buffer, end, lastCells) };
     const description = `a quoted cell ${isUnclosed ? "is never closed" : "has text after its closing quote"}`;
-    throw createImportError("INVALID_CSV", description, { fileName, row: nextRowNumber + error.row });
+    const details = { fileName, row: nextRowNumber + error.row };
+    return {
+      rows: rows.slice(0, error.row),
+      end,
+      error: createImportError("INVALID_CSV", description, details),
+    };
   }
 
   return function readBatch() {
     const { byteCount, isLast } = readChunk(buffer.subarray(bufferedBytes, bufferedBytes + chunkBytes));
     bufferedBytes += byteCount;
-    const { rows, end } = parseCompleteRows(isLast);
+    const { rows, end, error } = parseCompleteRows(isLast);
     buffer.copyWithin(0, end, bufferedBytes);
     bufferedBytes -= end;
     if (bufferedBytes > maxRowBytes) {
@@ -83,6 +100,6 @@ export function createCsvReader(readChunk, { fileName, chunkBytes }) {
     }
     const firstRowNumber = nextRowNumber;
     nextRowNumber += rows.length;
-    return { rows, firstRowNumber, isLast };
+    return { rows, firstRowNumber, isLast, error };
   };
 }

@@ -3,6 +3,7 @@
  * stop times by trip, and points by shape. The rows of a group form a linked list in fixed-size pages, so the
  * store never copies itself to grow and needs no global sort.
  */
+import { createRowList, sortRowList } from "./rowOrder.js";
 
 // A row is [index of the group's previous row, sequence, value 0, value 1, value 2, value 3].
 const ROW_LENGTH = 6;
@@ -10,25 +11,12 @@ const PAGE_SHIFT = 14;
 const PAGE_ROW_COUNT = 1 << PAGE_SHIFT;
 const PAGE_MASK = PAGE_ROW_COUNT - 1;
 
-/** Sorts the first `rowCount` rows by sequence, keeps the first of equal ones and returns the new count. */
-function sortRows(sequences, columns, rowCount) {
-  const rowIndexes = Array.from({ length: rowCount }, (_, rowIndex) => rowIndex)
-    .sort((left, right) => sequences[left] - sequences[right] || left - right)
-    .filter((rowIndex, rank, sorted) => rank === 0 || sequences[rowIndex] !== sequences[sorted[rank - 1]]);
-  for (const column of columns) {
-    const values = column.slice(0, rowCount);
-    for (let rank = 0; rank < rowIndexes.length; rank++) column[rank] = values[rowIndexes[rank]];
-  }
-  return rowIndexes.length;
-}
-
 export function createGroupedRows(groupCount) {
   // Hermes indexes plain arrays faster than typed ones, so only the pages are typed.
   const lastRowIndexes = new Array(groupCount).fill(-1);
-  const rowCounts = new Array(groupCount).fill(0);
-  const sequences = [];
   const columns = [[], [], [], []];
   const [column0, column1, column2, column3] = columns;
+  const rowList = createRowList();
   const pages = [];
   let lastPage = null;
   let totalRowCount = 0;
@@ -49,34 +37,36 @@ export function createGroupedRows(groupCount) {
     page[offset + 4] = value2;
     page[offset + 5] = value3;
     lastRowIndexes[groupIndex] = totalRowCount++;
-    rowCounts[groupIndex]++;
     return true;
+  }
+
+  function listGroupRows(groupIndex) {
+    const { rowIndexes, sequences } = rowList;
+    let rowCount = 0;
+    for (let rowIndex = lastRowIndexes[groupIndex]; rowIndex >= 0; rowCount++) {
+      const page = pages[rowIndex >> PAGE_SHIFT];
+      const offset = (rowIndex & PAGE_MASK) * ROW_LENGTH;
+      rowIndexes[rowCount] = rowIndex;
+      sequences[rowCount] = page[offset + 1] >>> 0;
+      rowIndex = page[offset];
+    }
+    return sortRowList(rowList, rowCount);
   }
 
   /** Overwrites the start of each of `columns` with the values of a group, and returns its row count. */
   function loadGroup(groupIndex) {
-    const rowCount = rowCounts[groupIndex];
-    while (sequences.length < rowCount) {
-      sequences.push(0);
-      for (const column of columns) column.push(0);
-    }
-    let rowIndex = lastRowIndexes[groupIndex];
-    let nextSequence = Infinity;
-    let isSorted = true;
-    for (let rank = rowCount - 1; rank >= 0; rank--) {
+    const rowCount = listGroupRows(groupIndex);
+    const { rowIndexes } = rowList;
+    for (let index = 0; index < rowCount; index++) {
+      const rowIndex = rowIndexes[rowCount - 1 - index];
       const page = pages[rowIndex >> PAGE_SHIFT];
       const offset = (rowIndex & PAGE_MASK) * ROW_LENGTH;
-      const sequence = page[offset + 1] >>> 0;
-      if (sequence >= nextSequence) isSorted = false;
-      nextSequence = sequence;
-      sequences[rank] = sequence;
-      column0[rank] = page[offset + 2];
-      column1[rank] = page[offset + 3];
-      column2[rank] = page[offset + 4];
-      column3[rank] = page[offset + 5];
-      rowIndex = page[offset];
+      column0[index] = page[offset + 2];
+      column1[index] = page[offset + 3];
+      column2[index] = page[offset + 4];
+      column3[index] = page[offset + 5];
     }
-    return isSorted ? rowCount : sortRows(sequences, columns, rowCount);
+    return rowCount;
   }
 
   return { appendRow, loadGroup, columns };

@@ -8,6 +8,7 @@ import { readTable } from "./readTable.js";
 const SHAPE_TABLE = {
   fileName: "shapes.txt",
   optionalColumns: ["shape_id", "shape_pt_lat", "shape_pt_lon", "shape_pt_sequence"],
+  rowLimitName: "maxShapePointCount",
 };
 
 // The precision of an encoded polyline, about 1 m.
@@ -40,9 +41,9 @@ async function readPoints(context, shapeIds) {
 }
 
 function encodePoints([lats, lons], pointCount) {
-  const coordinates = [];
+  const coordinates = new Array(pointCount);
   for (let index = 0; index < pointCount; index++) {
-    coordinates.push([lats[index] / UNITS_PER_DEGREE, lons[index] / UNITS_PER_DEGREE]);
+    coordinates[index] = [lats[index] / UNITS_PER_DEGREE, lons[index] / UNITS_PER_DEGREE];
   }
   // The copy is flat. In V8 the encoder's result is a tree of concatenations many times its size.
   return copyText(polyline.encode(coordinates));

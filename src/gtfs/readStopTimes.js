@@ -8,6 +8,7 @@ const STOP_TIME_TABLE = {
   fileName: "stop_times.txt",
   requiredColumns: ["trip_id", "arrival_time", "departure_time", "stop_id", "stop_sequence"],
   optionalColumns: ["pickup_type", "drop_off_type", "stop_headsign"],
+  rowLimitName: "maxStopTimeCount",
 };
 const { fileName } = STOP_TIME_TABLE;
 
@@ -18,6 +19,17 @@ const NOT_AVAILABLE_TYPE = 1;
 const MAX_CACHED_TIME_COUNT = 200_000;
 const MAX_CACHED_TIME_LENGTH = 12;
 
+/** Returns Maps from id to integer, which spare each row the loads from a trip and a stop object. */
+async function indexIds(task, { tripsById, stopsById }) {
+  const tripIndexes = new Map();
+  const stopKeys = new Map();
+  await task.visitValues([...tripsById.values()], (trip) => tripIndexes.set(trip.id, trip.rowIndex));
+  await task.visitValues([...stopsById.values()], (stop) => {
+    if (stop.hasCoordinates) stopKeys.set(stop.id, stop.rowIndex << STOP_FLAG_BIT_COUNT);
+  });
+  return { tripIndexes, stopKeys };
+}
+
 /**
  * Returns `{ rows, stopHeadsigns }`. `rows` is grouped by the `rowIndex` of the trip, and its columns are the
  * stop key, an index into `stopHeadsigns`, the arrival and the departure.
@@ -25,6 +37,7 @@ const MAX_CACHED_TIME_LENGTH = 12;
 export async function readStopTimes(context, { tripsById, stopsById }) {
   const { addWarning } = context.warnings;
   const { noPickup, noDropOff, interpolated } = STOP_FLAGS;
+  const { tripIndexes, stopKeys } = await indexIds(context.task, { tripsById, stopsById });
   const rows = createGroupedRows(tripsById.size);
   const { appendRow } = rows;
   const headsignIndexes = new Map([["", 0]]);
@@ -55,18 +68,23 @@ export async function readStopTimes(context, { tripsById, stopsById }) {
     drop_off_type: dropOffColumn,
     stop_headsign: headsignColumn,
   }) {
+    let previousTripId = null;
+    let tripIndex;
     return function visitRow(cells) {
       const tripId = cells[tripColumn];
-      const trip = tripsById.get(tripId) ?? tripsById.get(tripId.trim());
-      if (!trip) {
+      if (tripId !== previousTripId) {
+        tripIndex = tripIndexes.get(tripId) ?? tripIndexes.get(tripId.trim());
+        previousTripId = tripId;
+      }
+      if (tripIndex === undefined) {
         if (!isBlankRow(cells)) addWarning("UNKNOWN_TRIP", fileName, tripId.trim());
         return;
       }
       const stopId = cells[stopColumn];
-      const stop = stopsById.get(stopId) ?? stopsById.get(stopId.trim());
-      if (!stop || !stop.hasCoordinates) {
+      let stopKey = stopKeys.get(stopId) ?? stopKeys.get(stopId.trim());
+      if (stopKey === undefined) {
         addWarning("UNKNOWN_STOP", fileName, stopId.trim());
-        trip.hasSkippedStopTime = true;
+        tripsById.get(tripId.trim()).hasSkippedStopTime = true;
         return;
       }
 
@@ -82,15 +100,15 @@ export async function readStopTimes(context, { tripsById, stopsById }) {
 
       const pickupType = pickupColumn < 0 ? "0" : cells[pickupColumn];
       const dropOffType = dropOffColumn < 0 ? "0" : cells[dropOffColumn];
-      let stopKey = stop.rowIndex << STOP_FLAG_BIT_COUNT;
       if (pickupType !== "0" && +pickupType === NOT_AVAILABLE_TYPE) stopKey |= noPickup;
       if (dropOffType !== "0" && +dropOffType === NOT_AVAILABLE_TYPE) stopKey |= noDropOff;
       if (arrivalSec === BLANK_TIME) stopKey |= interpolated;
 
       const headsign = headsignColumn < 0 ? "" : cells[headsignColumn];
       const headsignIndex = headsign ? (headsignIndexes.get(headsign) ?? internHeadsign(headsign)) : 0;
-      const sequence = parseNumber(cells[sequenceColumn]);
-      if (!appendRow(trip.rowIndex, sequence, stopKey, headsignIndex, arrivalSec, departureSec)) {
+      const sequence = +cells[sequenceColumn] || parseNumber(cells[sequenceColumn]);
+      if (!appendRow(tripIndex, sequence, stopKey, headsignIndex, arrivalSec, departureSec)) {
+        const trip = tripsById.get(tripId.trim());
         trip.hasSkippedStopTime = true;
         trip.hasMalformedRow = true;
       }

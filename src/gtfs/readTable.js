@@ -24,13 +24,14 @@ function matchHeader({ fileName, requiredColumns = [], optionalColumns = [] }, c
 }
 
 /**
- * Streams the file of `table` (`{ fileName, requiredColumns, optionalColumns, maxRowCount }`), if the feed has
+ * Streams the file of `table` (`{ fileName, requiredColumns, optionalColumns, rowLimitName }`), if the feed has
  * it. `createRowVisitor(columnIndexes)` returns the function that receives each `(cells, rowNumber)`. Short rows
  * are padded. Cells are not trimmed, and all of them may be blank.
  */
 export async function readTable(context, table, createRowVisitor) {
   const { file, entries, task, warnings, chunkBytes, progressPerByte } = context;
-  const { fileName, maxRowCount = IMPORT_LIMITS.maxRowCount } = table;
+  const { fileName, rowLimitName = "maxOtherRowCount" } = table;
+  const maxRowCount = IMPORT_LIMITS[rowLimitName];
   if (!entries.has(fileName)) return;
   const readEntryChunk = createEntryReader(file, entries.get(fileName));
   let visitRow = null;
@@ -72,6 +73,7 @@ export async function readTable(context, table, createRowVisitor) {
     await task.yieldIfDue();
     const batch = readBatch();
     visitBatch(batch);
+    if (batch.error) throw batch.error;
     isLast = batch.isLast;
   }
   if (!visitRow && REQUIRED_FILE_NAMES.includes(fileName)) matchHeader(table, [], 1);

@@ -1,5 +1,4 @@
 /** Reads trips.txt. */
-import { IMPORT_LIMITS } from "../config/importLimits.js";
 import { parseNumber } from "./cellValues.js";
 import { readEntities } from "./readTable.js";
 
@@ -8,7 +7,7 @@ const TRIP_TABLE = {
   idColumn: "trip_id",
   requiredColumns: ["route_id", "service_id", "trip_id"],
   optionalColumns: ["trip_headsign", "direction_id", "block_id", "shape_id"],
-  maxRowCount: IMPORT_LIMITS.maxTripCount,
+  rowLimitName: "maxTripCount",
 };
 
 function parseDirectionId(text) {

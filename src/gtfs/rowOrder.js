@@ -1,0 +1,62 @@
+/**
+ * Orders the rows of one group by descending sequence, in place, and drops rows that repeat a sequence.
+ * `rowIndexes` and `sequences` are reused arrays whose first `rowCount` elements run from the group's last row
+ * in the file to its first. The first row with a sequence is therefore written last, and wins.
+ */
+
+// Sequences whose range is at most this multiple of their count are sorted without comparisons.
+const MAX_DENSE_RANGE_FACTOR = 16;
+const MAX_SLOT_COUNT = 1_000_000;
+
+function sortDenseRows({ rowIndexes, sequences, slots }, rowCount, maxSequence, slotCount) {
+  for (let slot = 0; slot < slotCount; slot++) slots[slot] = -1;
+  for (let index = 0; index < rowCount; index++) slots[maxSequence - sequences[index]] = rowIndexes[index];
+  let keptRowCount = 0;
+  for (let slot = 0; slot < slotCount; slot++) {
+    const rowIndex = slots[slot];
+    if (rowIndex >= 0) rowIndexes[keptRowCount++] = rowIndex;
+  }
+  return keptRowCount;
+}
+
+function sortSparseRows({ rowIndexes, sequences }, rowCount) {
+  const rowIndexesBySequence = new Map();
+  const sortedSequences = new Uint32Array(rowCount);
+  for (let index = 0; index < rowCount; index++) {
+    rowIndexesBySequence.set(sequences[index], rowIndexes[index]);
+    sortedSequences[index] = sequences[index];
+  }
+  sortedSequences.sort();
+  let keptRowCount = 0;
+  let previousSequence = -1;
+  for (let index = rowCount - 1; index >= 0; index--) {
+    const sequence = sortedSequences[index];
+    if (sequence !== previousSequence) rowIndexes[keptRowCount++] = rowIndexesBySequence.get(sequence);
+    previousSequence = sequence;
+  }
+  return keptRowCount;
+}
+
+export function createRowList() {
+  return { rowIndexes: [], sequences: [], slots: [] };
+}
+
+/** Reorders `rowList.rowIndexes` and returns the number of rows that it keeps. */
+export function sortRowList(rowList, rowCount) {
+  const { sequences } = rowList;
+  let minSequence = Infinity;
+  let maxSequence = 0;
+  let isSorted = true;
+  for (let index = 0; index < rowCount; index++) {
+    const sequence = sequences[index];
+    if (sequence < minSequence) minSequence = sequence;
+    else isSorted = false;
+    if (sequence > maxSequence) maxSequence = sequence;
+  }
+  if (isSorted) return rowCount;
+  const slotCount = maxSequence - minSequence + 1;
+  const isDense = slotCount <= rowCount * MAX_DENSE_RANGE_FACTOR && slotCount <= MAX_SLOT_COUNT;
+  return isDense
+    ? sortDenseRows(rowList, rowCount, maxSequence, slotCount)
+    : sortSparseRows(rowList, rowCount);
+}
