@@ -1,0 +1,108 @@
+/** One stop of a route strip: a marker on a vertical track in the line's color, beside the stop's text. */
+import { StyleSheet, View } from "react-native";
+import { COLORS } from "../theme/colors.js";
+import { RADIUS, SPACING } from "../theme/layout.js";
+import { getContrastRatio, getLineColors } from "../theme/lineColors.js";
+import { AppText } from "./AppText.js";
+import { Touchable } from "./Touchable.js";
+
+/** Below this contrast ratio, a line's color is invisible on a card. White is the GTFS default. */
+const MIN_TRACK_CONTRAST_RATIO = 1.25;
+
+function getTrackColor(line) {
+  const { color } = getLineColors(line);
+  return getContrastRatio(color, COLORS.surface) < MIN_TRACK_CONTRAST_RATIO ? COLORS.textSubtle : color;
+}
+
+/** `marker` is "regular", "major" (large and filled), "minor" (small, on a thin track) or "none". */
+export function StripTrack({ line, marker = "regular", isFirst = false, isLast = false, isDimmed = false }) {
+  const color = getTrackColor(line);
+  const segmentStyle = [styles.segment, marker === "minor" && styles.thinSegment];
+  return (
+    <View style={[styles.track, isDimmed && styles.dimmedTrack]}>
+      <View style={[segmentStyle, !isFirst && { backgroundColor: color }]} />
+      {marker !== "none" && (
+        <View
+          style={[
+            styles.marker,
+            styles[marker],
+            { borderColor: color, backgroundColor: marker === "major" ? color : COLORS.surface },
+          ]}
+        />
+      )}
+      <View style={[segmentStyle, !isLast && { backgroundColor: color }]} />
+    </View>
+  );
+}
+
+/**
+ * Stack rows without a gap, so that their tracks join. `isFirst` and `isLast` end the track at the marker.
+ * `children` go below the subtitle and `trailing` at the right. With `onPress` the row is a button.
+ */
+export function StopStripRow({
+  line,
+  marker,
+  isFirst,
+  isLast,
+  isDimmed = false,
+  isHighlighted = false,
+  title,
+  subtitle,
+  trailing,
+  children,
+  style,
+  ...containerProps
+}) {
+  const Container = containerProps.onPress ? Touchable : View;
+  return (
+    <Container
+      accessible
+      style={[styles.row, isHighlighted && styles.highlightedRow, style]}
+      {...containerProps}
+    >
+      <StripTrack line={line} marker={marker} isFirst={isFirst} isLast={isLast} isDimmed={isDimmed} />
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <AppText
+            variant={marker === "major" ? "label" : "body"}
+            color={isDimmed ? COLORS.textSubtle : COLORS.text}
+          >
+            {title}
+          </AppText>
+          {subtitle ? (
+            <AppText variant="caption" color={COLORS.textSecondary}>
+              {subtitle}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
+        {trailing}
+      </View>
+    </Container>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: "row", gap: SPACING.md, paddingHorizontal: SPACING.md },
+  highlightedRow: { backgroundColor: COLORS.primaryTint },
+  track: { width: 20, alignItems: "center" },
+  dimmedTrack: { opacity: 0.4 },
+  // The negative margin closes the gap at a marker's curve and between rows.
+  segment: { flex: 1, width: 6, marginVertical: -1 },
+  thinSegment: { width: 2 },
+  marker: { borderRadius: RADIUS.pill },
+  regular: { width: 16, height: 16, borderWidth: 3 },
+  major: { width: 20, height: 20 },
+  minor: { width: 11, height: 11, borderWidth: 2 },
+  content: {
+    flex: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    alignContent: "center",
+    justifyContent: "flex-end",
+    columnGap: SPACING.sm,
+    paddingVertical: SPACING.sm,
+  },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100, alignItems: "flex-start" },
+});
