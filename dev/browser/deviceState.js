@@ -1,23 +1,19 @@
 /** The connectivity, appState and location adapters, over the browser's own APIs. */
+import { createFakeAppState } from "../fakes/appState.js";
+import { createFakeConnectivity } from "../fakes/connectivity.js";
 
-function createSubscribe(target, eventNames, getValue) {
-  return (listener) => {
-    const controller = new AbortController();
-    for (const eventName of eventNames) {
-      target.addEventListener(eventName, () => listener(getValue()), { signal: controller.signal });
-    }
-    return () => controller.abort();
-  };
-}
-
+/** Starts online even if `navigator.onLine` is false, because the stand-in server needs no network. */
 export function createBrowserConnectivity() {
-  const isOnline = () => navigator.onLine;
-  return { isOnline, subscribe: createSubscribe(window, ["online", "offline"], isOnline) };
+  const connectivity = createFakeConnectivity();
+  window.addEventListener("online", () => connectivity.setOnline(true));
+  window.addEventListener("offline", () => connectivity.setOnline(false));
+  return connectivity;
 }
 
 export function createBrowserAppState() {
-  const isForeground = () => !document.hidden;
-  return { isForeground, subscribe: createSubscribe(document, ["visibilitychange"], isForeground) };
+  const appState = createFakeAppState();
+  document.addEventListener("visibilitychange", () => appState.setForeground(!document.hidden));
+  return appState;
 }
 
 async function getPosition() {

@@ -32,7 +32,7 @@ export const SAMPLE_LINES = [
     id: "13",
     longName: "Liliha-Waikīkī-University",
     stopKeys: `liliha chinatown hotelBishop punchbowl kakaako conventionCenter fortDeRussy kuhioSeaside
-      kuhioPaoakalani kapahulu moiliili sinclairCircle`,
+      kuhioPaoakalani zoo kapahulu moiliili sinclairCircle`,
     headwayMin: 20,
     serviceHours: [5, 24.5],
   },

@@ -7,6 +7,8 @@ import { parseLocalTime } from "./localTime.js";
 const INSTALL_TIMEOUT_MS = 180_000;
 // Transitions that JavaScript drives give no signal when they end.
 const TRANSITION_DURATION_MS = 500;
+// A phone draws no focus ring.
+const SCREENSHOT_CSS = ":focus { outline: none; }";
 
 export function createDriver({
   page,
@@ -30,6 +32,12 @@ export function createDriver({
     await input.waitFor({ state: "detached" });
   }
 
+  async function setOnline(isOnline) {
+    await context.setOffline(!isOnline);
+    // On a computer without a network, the browser is always offline and fires no event.
+    await page.evaluate((value) => globalThis.preview.adapters.connectivity.setOnline(value), isOnline);
+  }
+
   return {
     page,
     feed,
@@ -41,7 +49,7 @@ export function createDriver({
     pickTime: (time) => confirmPicker("time", time),
     openRoute: (href) => page.evaluate((target) => globalThis.preview.router.push(target), href),
     goBack: () => page.evaluate(() => globalThis.preview.router.back()),
-    goOnline: () => context.setOffline(false),
+    goOnline: () => setOnline(true),
 
     // Inactive screens stay in the document.
     findText: (text) => page.getByText(text).and(page.locator(":visible:not([aria-hidden=true] *)")).first(),
@@ -57,7 +65,7 @@ export function createDriver({
 
     async saveScreenshot(name, { delayMs = TRANSITION_DURATION_MS } = {}) {
       await page.waitForTimeout(delayMs);
-      await page.screenshot({ path: `${outputPrefix}${name}.png` });
+      await page.screenshot({ path: `${outputPrefix}${name}.png`, style: SCREENSHOT_CSS });
     },
 
     async scrollDown(distancePx) {
@@ -81,7 +89,7 @@ export function createDriver({
       await context.route(`${previewUrl}/**`, async (route) =>
         route.fulfill({ response: await route.fetch() }),
       );
-      await context.setOffline(true);
+      await setOnline(false);
     },
 
     async setPosition({ lat, lon, accuracyM = 10 }) {

@@ -21,8 +21,13 @@ export async function runScenario(driver) {
   await saveScreenshot("refused");
   await page.unroute(serverPattern);
 
-  await findText("Retry").click();
-  await page.getByRole("progressbar").first().waitFor();
+  // The response waits for the progress bar, which a small feed would otherwise show too briefly.
+  const progressBarPromise = page.getByRole("progressbar").first().waitFor();
+  await page.route(serverPattern, async (route) => {
+    await Promise.allSettled([progressBarPromise]);
+    await route.continue();
+  });
+  await Promise.all([progressBarPromise, findText("Retry").click()]);
   await saveScreenshot("progress", { delayMs: driver.feed.isSample ? 0 : 2000 });
 
   await driver.waitForInstall();
