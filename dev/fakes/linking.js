@@ -1,6 +1,6 @@
 // A linking adapter that opens nothing and records each request.
 
-export function createFakeLinking() {
+export function createFakeLinking({ hasExactAlarmSettings = false } = {}) {
   const openedUrls = [];
   const openedSettingsPages = [];
 
@@ -13,6 +13,7 @@ export function createFakeLinking() {
     async openSettings() {
       openedSettingsPages.push("app");
     },
+    hasExactAlarmSettings: () => hasExactAlarmSettings,
     async openExactAlarmSettings() {
       openedSettingsPages.push("exactAlarm");
     },

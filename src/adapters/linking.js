@@ -12,12 +12,9 @@ export function createDeviceLinking() {
       await openURL(url);
     },
     openSettings: () => openSettings(),
-    /** Opens the app's general settings on a system that has no exact-alarm page. */
+    hasExactAlarmSettings: () => Platform.OS === "android" && Platform.Version >= EXACT_ALARM_MIN_API_LEVEL,
+    /** Resolves when the rider returns from the page. */
     async openExactAlarmSettings() {
-      if (Platform.OS !== "android" || Platform.Version < EXACT_ALARM_MIN_API_LEVEL) {
-        await openSettings();
-        return;
-      }
       await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, {
         data: `package:${Constants.expoConfig.android.package}`,
       });
