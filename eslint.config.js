@@ -12,7 +12,7 @@ const LAYERS = [
   ["theme"],
   ["services"],
   ["store", "i18n"],
-  ["db", "routing", "gtfs"],
+  ["db", "routing", "gtfs", "maps"],
   ["schedule"],
   ["config", "utils"],
 ];

@@ -37,7 +37,7 @@ export function createBrowserAdapters() {
     location: createBrowserLocation(),
     notifications: createFakeNotifications(clock),
     storage: createFakeStorage(),
-    views: { DateTimePicker, WebView },
+    views: { DateTimePicker, StreetMap: null, WebView },
   };
   // Screenshot scenarios and the browser console navigate and control the fakes through this object.
   globalThis.preview = { adapters, router };

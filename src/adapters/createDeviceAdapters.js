@@ -21,6 +21,7 @@ import { createDevicePlaces } from "./places.js";
 import { createDeviceStorage } from "./storage.js";
 import { AndroidDateTimePicker } from "./views/AndroidDateTimePicker.js";
 import { IosDateTimePicker } from "./views/IosDateTimePicker.js";
+import { isStreetMapAvailable, StreetMap } from "./views/StreetMap.js";
 
 export function createDeviceAdapters() {
   return {
@@ -44,6 +45,7 @@ export function createDeviceAdapters() {
     catalog: TRANSIT_SYSTEMS,
     views: {
       DateTimePicker: Platform.OS === "android" ? AndroidDateTimePicker : IosDateTimePicker,
+      StreetMap: isStreetMapAvailable() ? StreetMap : null,
       WebView,
     },
   };

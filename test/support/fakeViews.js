@@ -26,7 +26,7 @@ function FakeWebView({ ref, ...props }) {
   return <View {...props} mockMethods={mockMethods} testID={WEB_VIEW_TEST_ID} />;
 }
 
-export const FAKE_VIEWS = { DateTimePicker: FakeDateTimePicker, WebView: FakeWebView };
+export const FAKE_VIEWS = { DateTimePicker: FakeDateTimePicker, StreetMap: null, WebView: FakeWebView };
 
 /** Returns the open picker's element, or null if none is open. */
 export function queryPicker() {

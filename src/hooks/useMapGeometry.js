@@ -1,0 +1,37 @@
+/** The open schedule's map geometry. It loads after the first render, so it never delays a screen's times. */
+import { useQuery } from "@tanstack/react-query";
+import { buildRidePath } from "../maps/ridePath.js";
+import { loadNetwork, loadRidePaths } from "../services/mapGeometry.service.js";
+import { useAppContext } from "./useAppContext.js";
+import { useCurrentDay } from "./useNow.js";
+import { useOpenSchedule } from "./useSchedule.js";
+
+const NETWORK_CACHE_DURATION_MS = 3_600_000;
+
+export function useNetworkQuery(mode) {
+  const context = useAppContext();
+  const openSchedule = useOpenSchedule();
+  const day = useCurrentDay();
+  return useQuery({
+    queryKey: ["mapNetwork", mode, openSchedule.fileName, day],
+    queryFn: async () => ({ mode, ...(await loadNetwork(context, openSchedule, { mode, day })) }),
+    // The map stays in position while it reloads at midnight or after a sync.
+    placeholderData: (previous) => (previous?.mode === mode ? previous : undefined),
+    staleTime: Infinity,
+    gcTime: NETWORK_CACHE_DURATION_MS,
+  });
+}
+
+/** Returns the path of each of `rides`. Until the shapes load, or if they cannot, it runs from stop to stop. */
+export function useRidePaths(rides) {
+  const context = useAppContext();
+  const openSchedule = useOpenSchedule();
+  const rideKeys = rides.map((ride) => [ride.tripIndex, ride.fromStopPosition, ride.toStopPosition]);
+  const { data: ridePaths } = useQuery({
+    queryKey: ["ridePaths", openSchedule.fileName, rideKeys],
+    queryFn: () => loadRidePaths(context, openSchedule, rides),
+    initialData: rides.length === 0 ? [] : undefined,
+    staleTime: Infinity,
+  });
+  return ridePaths ?? rides.map((ride) => buildRidePath(openSchedule.schedule, ride));
+}

@@ -1,0 +1,97 @@
+/** Builds the geometry of one mode's network: the streets of each line, without repeats, and the stops. */
+import { getListedStopMask, listPatterns } from "../schedule/listings.js";
+import { getOrCreate } from "../utils/collections.js";
+import { getBounds, getPointDistance } from "./geometry.js";
+import { createPolyline } from "./polylines.js";
+import { getProjection, projectPatternStops, projectShape } from "./projection.js";
+
+/** Greater than the range of the sum of two y coordinates, in meters. */
+const SEGMENT_KEY_FACTOR = 5e7;
+
+/** Returns one `{ pattern, shapeIndex }` for each shape of each line, and for each pattern that has no shape. */
+export function listNetworkShapes(schedule, { mode, day }) {
+  const entries = new Map();
+  for (const pattern of listPatterns(schedule, { mode, day })) {
+    const { firstTripIndex, tripCount } = pattern;
+    const shapeIndexes = new Set(
+      schedule.trips.shapeIndexes.subarray(firstTripIndex, firstTripIndex + tripCount),
+    );
+    if (shapeIndexes.size > 1) shapeIndexes.delete(-1);
+    for (const shapeIndex of shapeIndexes) {
+      const key =
+        shapeIndex < 0 ? `pattern ${pattern.index}` : `line ${pattern.lineIndex} shape ${shapeIndex}`;
+      entries.set(key, { pattern, shapeIndex });
+    }
+  }
+  return [...entries.values()];
+}
+
+/** Returns the parts of `points` whose segments are not in `segmentKeys`, and adds those segments to it. */
+function extractNewParts(points, segmentKeys) {
+  const parts = [];
+  let part = null;
+  for (let index = 1; index < points.length; index++) {
+    const from = points[index - 1];
+    const to = points[index];
+    // The midpoint identifies a segment in either direction.
+    const key = Math.round(from.x + to.x) * SEGMENT_KEY_FACTOR + Math.round(from.y + to.y);
+    if (segmentKeys.has(key)) {
+      part = null;
+      continue;
+    }
+    segmentKeys.add(key);
+    if (!part) {
+      part = [from];
+      parts.push(part);
+    }
+    part.push(to);
+  }
+  return parts;
+}
+
+/** Returns the median, over `patterns`, of the distance between the two stops in the middle of a pattern. */
+function estimateStopSpacingM(schedule, patterns) {
+  const { projectPosition } = getProjection(schedule);
+  const distancesM = patterns.map(({ stopIndexes }) => {
+    const middlePosition = Math.floor(stopIndexes.length / 2);
+    const getStopPoint = (position) => projectPosition(schedule.stops[stopIndexes[position]]);
+    return getPointDistance(getStopPoint(middlePosition - 1), getStopPoint(middlePosition));
+  });
+  return distancesM.sort((left, right) => left - right)[Math.floor(distancesM.length / 2)] ?? 0;
+}
+
+/** Returns a builder that takes the entries of `listNetworkShapes` one at a time, so that its caller can yield. */
+export function createNetworkBuilder(schedule, { mode, day }) {
+  const lineStates = new Map();
+
+  function addShape(pattern, shape) {
+    const points = shape ? projectShape(schedule, shape) : projectPatternStops(schedule, pattern);
+    const state = getOrCreate(lineStates, pattern.lineIndex, () => ({
+      segmentKeys: new Set(),
+      polylines: [],
+    }));
+    state.polylines.push(...extractNewParts(points, state.segmentKeys).map(createPolyline));
+  }
+
+  /** Returns `{ lines: [{ line, polylines }], stops: [{ stop, x, y }], stopSpacingM, bounds }`. */
+  function buildNetwork() {
+    const { projectPosition } = getProjection(schedule);
+    const listedMask = getListedStopMask(schedule, { mode, day });
+    const stops = schedule.stops
+      .filter((stop) => listedMask[stop.index])
+      .map((stop) => ({ stop, ...projectPosition(stop) }));
+    const lines = [...lineStates].map(([lineIndex, { polylines }]) => ({
+      line: schedule.lines[lineIndex],
+      polylines,
+    }));
+    const coarsePoints = lines.flatMap(({ polylines }) => polylines.flatMap(({ levels }) => levels.at(-1)));
+    return {
+      lines,
+      stops,
+      stopSpacingM: estimateStopSpacingM(schedule, listPatterns(schedule, { mode, day })),
+      bounds: getBounds([...stops, ...coarsePoints]),
+    };
+  }
+
+  return { addShape, buildNetwork };
+}
