@@ -1,0 +1,165 @@
+/** Generators of small feed descriptions and of queries on them. Coarse times and positions make ties frequent. */
+import fc from "fast-check";
+import { parseLocalTime } from "../../support/feedBuilder.js";
+
+const TIMEZONE = "America/New_York";
+// The clocks go forward in the night after the second date, and back in the night after the third.
+const QUERY_DATES = ["2027-01-11", "2027-03-13", "2027-11-06"];
+const STOP_IDS = ["A", "B", "C", "D", "E", "F", "G", "H", "I", "J"];
+const STATION_IDS = ["S1", "S2"];
+const LINES = [{ id: "BUS" }, { id: "RAIL", routeType: 1 }];
+const SERVICES = [{ id: "ALL" }, { id: "SOME", weekdays: "1000001" }];
+
+const createInteger = (min, max) => fc.noBias(fc.integer({ min, max }));
+const createArray = (item, minLength, maxLength) =>
+  fc.noBias(fc.array(item, { minLength, maxLength, size: "max" }));
+const createChoice = (...values) => fc.noBias(fc.constantFrom(...values));
+
+/** Positions lie in clusters 550 m apart, on a grid whose step is about 90 m. */
+const positionArbitrary = fc
+  .tuple(createInteger(0, 6), createInteger(0, 3), createInteger(0, 1))
+  .map(([cluster, row, column]) => ({ lat: 40 + cluster * 0.005 + row * 0.0008, lon: -74 + column * 0.001 }));
+
+const patternArbitrary = fc.record({
+  lineId: createChoice("BUS", "BUS", "BUS", "RAIL"),
+  startsAtPreviousEnd: createChoice(true, true, false),
+  calls: createArray(
+    fc.record({
+      stopId: createChoice(...STOP_IDS),
+      pickupType: createChoice(0, 0, 0, 0, 0, 0, 1, 2),
+      dropOffType: createChoice(0, 0, 0, 0, 0, 0, 1, 3),
+    }),
+    2,
+    5,
+  ),
+});
+
+const blockArbitrary = fc.record({
+  startMin: createInteger(0, 90),
+  firstPatternIndex: createInteger(0, 6),
+  serviceId: createChoice("ALL", "ALL", "ALL", "SOME"),
+  hasBlockId: createChoice(true, true, false),
+  // Most trips after midnight belong to the previous service day, and the others to their own date.
+  wrapsAtMidnight: createChoice(false, false, true),
+  trips: createArray(
+    fc.record({
+      patternStep: createChoice(0, 1, 1),
+      layoverSec: createChoice(0, 0, 60, 119, 120, 300),
+      runSecs: createArray(createChoice(0, 60, 60, 120, 180, 600), 5, 5),
+      dwellSecs: createArray(createChoice(0, 0, 0, 0, 60, 240), 5, 5),
+    }),
+    1,
+    4,
+  ),
+});
+
+const transferArbitrary = fc.record({
+  fromStopId: createChoice(...STOP_IDS, ...STATION_IDS),
+  toStopId: createChoice(...STOP_IDS, ...STATION_IDS),
+  transferType: createChoice(0, 2, 2, 3),
+  minTransferSec: createChoice(0, 180, 420),
+  fromLineId: createChoice("", "", "", "BUS"),
+});
+
+const endpointArbitrary = fc.record({
+  stopRank: createInteger(0, 99),
+  position: positionArbitrary,
+  isPosition: createChoice(false, false, false, true),
+});
+
+function formatServiceTime(timeSec) {
+  const fields = [Math.floor(timeSec / 3600), Math.floor(timeSec / 60) % 60, timeSec % 60];
+  return fields.map((field) => String(field).padStart(2, "0")).join(":");
+}
+
+function joinPatterns(patterns) {
+  return patterns.map((pattern, index) => {
+    if (!pattern.startsAtPreviousEnd) return pattern;
+    const { stopId } = patterns.at(index - 1).calls.at(-1);
+    return { ...pattern, calls: [{ ...pattern.calls[0], stopId }, ...pattern.calls.slice(1)] };
+  });
+}
+
+function buildBlockTrips(block, blockId, patterns, baseHour) {
+  let timeSec = baseHour * 3600 + block.startMin * 60;
+  if (block.wrapsAtMidnight) timeSec %= 86_400;
+  let patternIndex = block.firstPatternIndex;
+  return block.trips.map(({ patternStep, layoverSec, runSecs, dwellSecs }, tripRank) => {
+    patternIndex = (patternIndex + patternStep) % patterns.length;
+    const { lineId, calls } = patterns[patternIndex];
+    const stopTimes = calls.map(({ stopId, ...restrictions }, position) => {
+      timeSec += position === 0 ? layoverSec : runSecs[position];
+      // A positive duration keeps the order of a block's trips unambiguous.
+      if (position === 1) timeSec += 60;
+      const arrival = formatServiceTime(timeSec);
+      if (position > 0 && position < calls.length - 1) timeSec += dwellSecs[position];
+      return [stopId, arrival, { ...restrictions, departure: formatServiceTime(timeSec) }];
+    });
+    const id = `${blockId}-${tripRank}`;
+    return { id, lineId, serviceId: block.serviceId, blockId: block.hasBlockId ? blockId : "", stopTimes };
+  });
+}
+
+function buildDescription({ stops, stationPositions, patterns, blocks, transfers, baseHour }) {
+  return {
+    timezone: TIMEZONE,
+    lines: LINES,
+    services: SERVICES,
+    stops: [
+      ...stops.map(({ position, parentId }, index) => ({ id: STOP_IDS[index], parentId, ...position })),
+      ...stationPositions.map((position, index) => ({ id: STATION_IDS[index], parentId: "", ...position })),
+    ],
+    trips: blocks.flatMap((block, index) =>
+      buildBlockTrips(block, `K${index}`, joinPatterns(patterns), baseHour),
+    ),
+    transfers,
+  };
+}
+
+function buildQuery(description, baseHour, { from, to, date, offsetMin, offsetMs, isArriveBy, ...options }) {
+  const stopIds = [...new Set(description.trips.flatMap((trip) => trip.stopTimes.map(([stopId]) => stopId)))];
+  const getStopId = ({ stopRank }) => stopIds[stopRank % stopIds.length];
+  const at = parseLocalTime("12:00", date, TIMEZONE) + ((baseHour - 12) * 60 + offsetMin) * 60_000 + offsetMs;
+  return {
+    ...(from.isPosition ? { fromPosition: from.position } : { fromStopId: getStopId(from) }),
+    ...(to.isPosition ? { toPosition: to.position } : { toStopId: getStopId(to) }),
+    ...(isArriveBy ? { arriveBy: at + 3_600_000 } : { departAfter: at }),
+    ...options,
+  };
+}
+
+const queryArbitrary = fc.record({
+  from: endpointArbitrary,
+  to: endpointArbitrary,
+  date: createChoice(...QUERY_DATES),
+  offsetMin: createInteger(-15, 60),
+  offsetMs: createChoice(0, 0, 0, 500),
+  isArriveBy: createChoice(false, false, true),
+  modes: createChoice(["bus", "rail"], ["rail", "bus"], ["bus", "rail"], ["bus"], ["rail"]),
+  maxTransfers: createChoice(0, 1, 2, 3, 3, 4),
+  endpointWalkM: createChoice(0, 0, 150, 400, 800),
+  windowSec: createChoice(300, 900, 1800, 3600, 10_800, 10_800),
+  walkingSpeedMps: createChoice(0.8, 1.3, 1.8),
+  limit: createChoice(2, 5, 50),
+});
+
+/** Generates `{ description, queries }`. */
+export const scenarioArbitrary = fc
+  .record({
+    stops: createArray(
+      fc.record({ position: positionArbitrary, parentId: createChoice("", "", "", "", "", ...STATION_IDS) }),
+      STOP_IDS.length,
+      STOP_IDS.length,
+    ),
+    stationPositions: createArray(positionArbitrary, STATION_IDS.length, STATION_IDS.length),
+    patterns: createArray(patternArbitrary, 2, 8),
+    blocks: createArray(blockArbitrary, 6, 20),
+    transfers: createArray(transferArbitrary, 0, 16),
+    baseHour: createChoice(8, 23, 47),
+    queries: createArray(queryArbitrary, 10, 10),
+  })
+  .map((fields) => {
+    const description = buildDescription(fields);
+    const queries = fields.queries.map((query) => buildQuery(description, fields.baseHour, query));
+    return { description, queries };
+  });
