@@ -11,8 +11,9 @@
  * join at a stop only if their times there sum to 0 or less.
  */
 import { memoizeByObject } from "../utils/collections.js";
+import { findFirstChain, getEntrySec, getExitSec } from "./chainTimes.js";
 import { FORWARD } from "./directions.js";
-import { findFirstChain, getChainGroups, getEntrySec, getExitSec } from "./routes.js";
+import { getChainGroups } from "./routes.js";
 import { listTransfers } from "./transfers.js";
 
 /** Greater than every time and position, and small enough for an Int32Array. */
@@ -48,9 +49,9 @@ function collectRoutes({ network, direction }, stopIndexes, oppositePositions) {
 }
 
 /** Returns the first exit at `position` that is `minExitSec` or later, among the chains from `startIndex` on. */
-function findExitInWindow(chains, startIndex, position, minExitSec) {
+function findExitInWindow({ direction, minExitSec }, chains, startIndex, position) {
   for (let index = startIndex; index < chains.length; index++) {
-    const exitSec = getExitSec(chains[index], position);
+    const exitSec = getExitSec(chains[index], position, direction);
     if (exitSec >= minExitSec) return exitSec;
   }
   return UNREACHED;
@@ -68,8 +69,8 @@ function scanChains(scan, visits, chains, startPosition, endPosition) {
     const visit = visits[position];
     const { stopIndex } = visit;
     if (chain !== null && (isForward ? visit.canAlight : visit.canBoard)) {
-      let exitSec = getExitSec(chain, position);
-      if (exitSec < minExitSec) exitSec = findExitInWindow(chains, chainIndex + 1, position, minExitSec);
+      let exitSec = getExitSec(chain, position, direction);
+      if (exitSec < minExitSec) exitSec = findExitInWindow(scan.search, chains, chainIndex + 1, position);
       if (exitSec <= maxSec && exitSec + oppositeEntrySecs[stopIndex] <= 0 && exitSec < exitSecs[stopIndex]) {
         if (exitSecs[stopIndex] === previousExitSecs[stopIndex]) exitStopIndexes.push(stopIndex);
         exitSecs[stopIndex] = exitSec;
@@ -78,10 +79,10 @@ function scanChains(scan, visits, chains, startPosition, endPosition) {
 
     if (chainIndex === 0) continue;
     const readySec = readySecs[stopIndex];
-    if (readySec > maxSec || readySec > getEntrySec(chains[chainIndex - 1], position)) continue;
+    if (readySec > maxSec || readySec > getEntrySec(chains[chainIndex - 1], position, direction)) continue;
     if (!(isForward ? visit.canBoard : visit.canAlight)) continue;
-    const earlierIndex = findFirstChain(chains, chainIndex - 1, position, readySec);
-    if (getEntrySec(chains[earlierIndex], position) > maxEntrySec) continue;
+    const earlierIndex = findFirstChain(chains, position, direction, readySec);
+    if (getEntrySec(chains[earlierIndex], position, direction) > maxEntrySec) continue;
     chainIndex = earlierIndex;
     chain = chains[chainIndex];
     entryPositions[visit.routeIndex] = Math.min(entryPositions[visit.routeIndex], direction * position);
@@ -105,6 +106,7 @@ function scanRoutes(scan, stopIndexes, oppositePositions) {
 
 /** Adds one transfer from `scan.exitStopIndexes` to `scan.round`. Returns the stops that it improves. */
 function relaxTransfers({ search, round, readySecs, exitStopIndexes }, oppositeExitSecs) {
+  round.entrySecs = readySecs.slice();
   const { exitSecs, entrySecs } = round;
   const maxSec = Math.min(search.maxTargetSec, round.targetSec);
   const entryStopIndexes = [];
@@ -138,13 +140,9 @@ function createSourceRound({ network, sourceWalks }, startSec) {
   return { exitSecs, entrySecs, entryPositions, targetSec: UNREACHED };
 }
 
-function copyRound({ exitSecs, entrySecs, entryPositions, targetSec }) {
-  return {
-    exitSecs: exitSecs.slice(),
-    entrySecs: entrySecs.slice(),
-    entryPositions: entryPositions.slice(),
-    targetSec,
-  };
+/** The next round shares `entrySecs` until `relaxTransfers` copies it. The last round has no transfers. */
+function createNextRound({ exitSecs, entrySecs, entryPositions, targetSec }) {
+  return { exitSecs: exitSecs.slice(), entrySecs, entryPositions: entryPositions.slice(), targetSec };
 }
 
 /**
@@ -164,7 +162,7 @@ export function runRaptor(
     const oppositeRound = getOppositeRound(remainingRideCount);
     const scan = {
       search,
-      round: copyRound(previousRound),
+      round: createNextRound(previousRound),
       readySecs: previousRound.entrySecs,
       previousExitSecs: previousRound.exitSecs,
       oppositeEntrySecs: oppositeRound.entrySecs,

@@ -6,8 +6,9 @@
  * (null at the origin). A ride is `{ previousPath, visits, chain, boardPosition, alightPosition }`.
  */
 import { getOrCreate } from "../utils/collections.js";
+import { findFirstChain, getEntrySec, getExitSec } from "./chainTimes.js";
 import { FORWARD } from "./directions.js";
-import { findFirstChain, getChainGroups, getEntrySec, getExitSec } from "./routes.js";
+import { getChainGroups } from "./routes.js";
 import { listTransfers } from "./transfers.js";
 
 /** Among equal paths, the one that is ready first has the most slack for its next ride. */
@@ -30,8 +31,9 @@ function collectBoardings({ network }, paths, backwardRound) {
       const route = network.routes[routeIndex];
       const createBoardings = () => ({ visits: route.visits, lastPosition, pathsByPosition: new Map() });
       for (const chains of getChainGroups(network.schedule, route, FORWARD)) {
-        let index = findFirstChain(chains, chains.length, position, path.readySec);
-        for (; index < chains.length && getEntrySec(chains[index], position) <= maxDepartureSec; index++) {
+        const firstIndex = findFirstChain(chains, position, FORWARD, path.readySec);
+        for (let index = firstIndex; index < chains.length; index++) {
+          if (getEntrySec(chains[index], position, FORWARD) > maxDepartureSec) break;
           const { pathsByPosition } = getOrCreate(boardingsByChain, chains[index], createBoardings);
           const bestPath = pathsByPosition.get(position);
           if (!bestPath || comparePaths(path, bestPath) < 0) pathsByPosition.set(position, path);
@@ -58,12 +60,12 @@ function listRides(boardingsByChain, backwardRound) {
     let previousPath = pathsByPosition.get(boardPosition);
     for (let position = boardPosition + 1; position <= lastPosition; position++) {
       const { stopIndex, canAlight } = visits[position];
-      if (canAlight && getExitSec(chain, position) <= -backwardRound.entrySecs[stopIndex]) {
+      if (canAlight && getExitSec(chain, position, FORWARD) <= -backwardRound.entrySecs[stopIndex]) {
         rides.push({ previousPath, visits, chain, boardPosition, alightPosition: position });
       }
       const path = pathsByPosition.get(position);
       if (!path) continue;
-      const onBoardSec = getEntrySec(chain, position) - getEntrySec(chain, boardPosition);
+      const onBoardSec = getEntrySec(chain, position, FORWARD) - getEntrySec(chain, boardPosition, FORWARD);
       if (isBetterBoarding(path, previousPath, onBoardSec)) {
         boardPosition = position;
         previousPath = path;
@@ -78,8 +80,9 @@ function appendWalks(rides, listWalks, getMaxReadySec) {
   const paths = [];
   for (const ride of rides) {
     const { previousPath, visits, chain, boardPosition, alightPosition } = ride;
-    const arrivalSec = getExitSec(chain, alightPosition);
-    const rideDurationSec = previousPath.rideDurationSec + arrivalSec - getEntrySec(chain, boardPosition);
+    const arrivalSec = getExitSec(chain, alightPosition, FORWARD);
+    const rideDurationSec =
+      previousPath.rideDurationSec + arrivalSec - getEntrySec(chain, boardPosition, FORWARD);
     for (const walk of listWalks(visits[alightPosition].stopIndex)) {
       const readySec = arrivalSec + walk.durationSec;
       if (readySec > getMaxReadySec(walk)) continue;
