@@ -34,16 +34,20 @@ function startPaths(model, rides) {
   });
 }
 
+/** Of the paths that can precede a ride, only the one that departs last can be optimal. */
 function extendPaths(model, paths, rides) {
+  const sortedPaths = [...paths].sort(
+    (left, right) => right.departureAt - left.departureAt || left.walkDistanceM - right.walkDistanceM,
+  );
   return model.stopIds.flatMap((stopId) => {
-    const stopPaths = paths.filter((path) => path.stopId === stopId);
+    const stopPaths = sortedPaths.filter((path) => path.stopId === stopId);
     if (stopPaths.length === 0) return [];
+    const transfersByStop = new Map(model.stopIds.map((toId) => [toId, model.findTransfer(stopId, toId)]));
     return rides.flatMap(({ boarding, alighting }) => {
-      const transfer = model.findTransfer(stopId, boarding.stopId);
+      const transfer = transfersByStop.get(boarding.stopId);
       if (!transfer) return [];
-      return stopPaths
-        .filter((path) => path.arrivalAt + transfer.totalMs <= boarding.departureAt)
-        .map((path) => createPath(path.departureAt, path.walkDistanceM + transfer.distanceM, alighting));
+      const path = stopPaths.find(({ arrivalAt }) => arrivalAt + transfer.totalMs <= boarding.departureAt);
+      return path ? [createPath(path.departureAt, path.walkDistanceM + transfer.distanceM, alighting)] : [];
     });
   });
 }

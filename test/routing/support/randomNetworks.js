@@ -5,7 +5,9 @@ import { parseLocalTime } from "../../support/feedBuilder.js";
 const TIMEZONE = "America/New_York";
 // The clocks go forward in the night after the second date, and back in the night after the third.
 const QUERY_DATES = ["2027-01-11", "2027-03-13", "2027-11-06"];
-const STOP_IDS = ["A", "B", "C", "D", "E", "F", "G", "H", "I", "J"];
+const STOP_IDS = [..."ABCDEFGHIJKL"];
+const STOPS_PER_CLUSTER = 2;
+const CLUSTER_COUNT = STOP_IDS.length / STOPS_PER_CLUSTER;
 const STATION_IDS = ["S1", "S2"];
 const LINES = [{ id: "BUS" }, { id: "RAIL", routeType: 1 }];
 const SERVICES = [{ id: "ALL" }, { id: "SOME", weekdays: "1000001" }];
@@ -15,22 +17,35 @@ const createArray = (item, minLength, maxLength) =>
   fc.noBias(fc.array(item, { minLength, maxLength, size: "max" }));
 const createChoice = (...values) => fc.noBias(fc.constantFrom(...values));
 
-/** Positions lie in clusters 550 m apart, on a grid whose step is about 90 m. */
-const positionArbitrary = fc
-  .tuple(createInteger(0, 6), createInteger(0, 3), createInteger(0, 1))
-  .map(([cluster, row, column]) => ({ lat: 40 + cluster * 0.005 + row * 0.0008, lon: -74 + column * 0.001 }));
+/** Positions lie in clusters 660 m apart, on a grid whose step is about 90 m. */
+function createPositionArbitrary(minCluster = 0, maxCluster = CLUSTER_COUNT - 1) {
+  return fc
+    .tuple(createInteger(minCluster, maxCluster), createInteger(0, 3), createInteger(0, 1))
+    .map(([cluster, row, column]) => ({
+      lat: 40 + cluster * 0.006 + row * 0.0008,
+      lon: -74 + column * 0.001,
+    }));
+}
+
+function createStopArbitrary(stopIndex) {
+  const cluster = Math.floor(stopIndex / STOPS_PER_CLUSTER);
+  return fc.record({
+    position: createPositionArbitrary(cluster, cluster),
+    parentId: createChoice("", "", "", "", "", "", ...STATION_IDS),
+  });
+}
 
 const patternArbitrary = fc.record({
   lineId: createChoice("BUS", "BUS", "BUS", "RAIL"),
   startsAtPreviousEnd: createChoice(true, true, false),
   calls: createArray(
     fc.record({
-      stopId: createChoice(...STOP_IDS),
+      stopOffset: createInteger(0, STOP_IDS.length - 1),
       pickupType: createChoice(0, 0, 0, 0, 0, 0, 1, 2),
       dropOffType: createChoice(0, 0, 0, 0, 0, 0, 1, 3),
     }),
     2,
-    5,
+    6,
   ),
 });
 
@@ -45,8 +60,8 @@ const blockArbitrary = fc.record({
     fc.record({
       patternStep: createChoice(0, 1, 1),
       layoverSec: createChoice(0, 0, 60, 119, 120, 300),
-      runSecs: createArray(createChoice(0, 60, 60, 120, 180, 600), 5, 5),
-      dwellSecs: createArray(createChoice(0, 0, 0, 0, 60, 240), 5, 5),
+      runSecs: createArray(createChoice(0, 0, 60, 60, 60, 120, 180, 600), 6, 6),
+      dwellSecs: createArray(createChoice(0, 0, 0, 0, 60, 240), 6, 6),
     }),
     1,
     4,
@@ -63,13 +78,24 @@ const transferArbitrary = fc.record({
 
 const endpointArbitrary = fc.record({
   stopRank: createInteger(0, 99),
-  position: positionArbitrary,
+  position: createPositionArbitrary(),
   isPosition: createChoice(false, false, false, true),
 });
 
 function formatServiceTime(timeSec) {
   const fields = [Math.floor(timeSec / 3600), Math.floor(timeSec / 60) % 60, timeSec % 60];
   return fields.map((field) => String(field).padStart(2, "0")).join(":");
+}
+
+/** Pattern `n` calls within `stopSpan` stops of cluster `n`. A small span makes itineraries need several transfers. */
+function assignStops(patterns, stopSpan) {
+  return patterns.map((pattern, index) => ({
+    ...pattern,
+    calls: pattern.calls.map(({ stopOffset, ...restrictions }) => ({
+      stopId: STOP_IDS[(index * STOPS_PER_CLUSTER + (stopOffset % stopSpan)) % STOP_IDS.length],
+      ...restrictions,
+    })),
+  }));
 }
 
 function joinPatterns(patterns) {
@@ -100,7 +126,8 @@ function buildBlockTrips(block, blockId, patterns, baseHour) {
   });
 }
 
-function buildDescription({ stops, stationPositions, patterns, blocks, transfers, baseHour }) {
+function buildDescription({ stops, stationPositions, patterns, stopSpan, blocks, transfers, baseHour }) {
+  const joinedPatterns = joinPatterns(assignStops(patterns, stopSpan));
   return {
     timezone: TIMEZONE,
     lines: LINES,
@@ -109,9 +136,7 @@ function buildDescription({ stops, stationPositions, patterns, blocks, transfers
       ...stops.map(({ position, parentId }, index) => ({ id: STOP_IDS[index], parentId, ...position })),
       ...stationPositions.map((position, index) => ({ id: STATION_IDS[index], parentId: "", ...position })),
     ],
-    trips: blocks.flatMap((block, index) =>
-      buildBlockTrips(block, `K${index}`, joinPatterns(patterns), baseHour),
-    ),
+    trips: blocks.flatMap((block, index) => buildBlockTrips(block, `K${index}`, joinedPatterns, baseHour)),
     transfers,
   };
 }
@@ -132,13 +157,13 @@ const queryArbitrary = fc.record({
   from: endpointArbitrary,
   to: endpointArbitrary,
   date: createChoice(...QUERY_DATES),
-  offsetMin: createInteger(-15, 60),
+  offsetMin: createInteger(-5, 60),
   offsetMs: createChoice(0, 0, 0, 500),
   isArriveBy: createChoice(false, false, true),
-  modes: createChoice(["bus", "rail"], ["rail", "bus"], ["bus", "rail"], ["bus"], ["rail"]),
+  modes: createChoice(["bus", "rail"], ["rail", "bus"], ["bus", "rail"], ["bus"]),
   maxTransfers: createChoice(0, 1, 2, 3, 3, 4),
   endpointWalkM: createChoice(0, 0, 150, 400, 800),
-  windowSec: createChoice(300, 900, 1800, 3600, 10_800, 10_800),
+  windowSec: createChoice(300, 1200, 1800, 2700, 3600, 10_800, 10_800),
   walkingSpeedMps: createChoice(0.8, 1.3, 1.8),
   limit: createChoice(2, 5, 50),
 });
@@ -146,14 +171,11 @@ const queryArbitrary = fc.record({
 /** Generates `{ description, queries }`. */
 export const scenarioArbitrary = fc
   .record({
-    stops: createArray(
-      fc.record({ position: positionArbitrary, parentId: createChoice("", "", "", "", "", ...STATION_IDS) }),
-      STOP_IDS.length,
-      STOP_IDS.length,
-    ),
-    stationPositions: createArray(positionArbitrary, STATION_IDS.length, STATION_IDS.length),
-    patterns: createArray(patternArbitrary, 2, 8),
-    blocks: createArray(blockArbitrary, 6, 20),
+    stops: fc.tuple(...STOP_IDS.map((_, stopIndex) => createStopArbitrary(stopIndex))),
+    stationPositions: createArray(createPositionArbitrary(), STATION_IDS.length, STATION_IDS.length),
+    patterns: createArray(patternArbitrary, 4, 8),
+    stopSpan: createChoice(4, 4, 5, STOP_IDS.length),
+    blocks: createArray(blockArbitrary, 10, 30),
     transfers: createArray(transferArbitrary, 0, 16),
     baseHour: createChoice(8, 23, 47),
     queries: createArray(queryArbitrary, 10, 10),
