@@ -10,6 +10,10 @@ const STATEMENT_BYTES = 192 * 1024;
 // SQLite allows 32,766 parameters in a statement.
 const MAX_STATEMENT_ROW_COUNT = 1000;
 
+// A new file has nothing to recover, and a journal in memory leaves no second file after a crash. Pages are
+// written once, so a cache of 256 KiB is enough.
+const WRITER_PRAGMAS_SQL = "PRAGMA journal_mode = MEMORY; PRAGMA cache_size = -256;";
+
 function* generateShapeRows(shapes) {
   for (let shapeIndex = 0; shapeIndex < shapes.length; shapeIndex++) {
     yield { keys: [shapeIndex], content: utf8fromStringLoose(shapes[shapeIndex]) };
@@ -49,8 +53,7 @@ async function insertRows(connection, tableName, rows) {
  * and leaves a file that readSchedule refuses. The caller closes `connection` and deletes that file.
  */
 export async function writeSchedule(connection, { schedule, shapes }) {
-  // A new file has nothing to recover, and a journal in memory leaves no second file after a crash.
-  await connection.execute(`PRAGMA journal_mode = MEMORY; BEGIN; ${CREATE_TABLES_SQL}`);
+  await connection.execute(`${WRITER_PRAGMAS_SQL} BEGIN; ${CREATE_TABLES_SQL}`);
   await insertRows(connection, "shapes", generateShapeRows(shapes));
   await insertRows(connection, "parts", generatePartRows(schedule));
   await connection.execute(`PRAGMA user_version = ${SCHEMA_VERSION}; COMMIT;`);

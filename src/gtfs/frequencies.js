@@ -37,6 +37,7 @@ export function readFrequencies(context, tripsById) {
     } else if (headwaySec <= 0) {
       addWarning("INVALID_FREQUENCY", fileName, trip.id);
     } else if (startSec < 0 || endSec < 0 || !Number.isInteger(headwaySec)) {
+      addWarning("INVALID_ROW", fileName, FREQUENCY_TABLE.requiredColumns.map((name) => record[name]).join());
       // Skipping only the row would publish the template's own times as a departure.
       trip.hasMalformedRow = true;
     } else if (trip.service && !trip.frequencies?.has(startSec)) {

@@ -50,7 +50,8 @@ function assertTripCounts({ timedTripCount, skippedTripCount, runCount }, warnin
 export async function groupTrips(context, { tripsById, stopsById }) {
   const { task, warnings } = context;
   const { rows, stopHeadsigns } = await readStopTimes(context, { tripsById, stopsById });
-  const [stopKeys, headsignIndexes, arrivals, departures] = rows.columns;
+  const [stopKeys, arrivals, dwellTimes, headsignIndexes] = rows.columns;
+  const departures = [];
   const allStops = [...stopsById.values()];
   const internSequence = createColumnPool((values) => createStopSequence(values, allStops, stopHeadsigns));
   const internProfile = createColumnPool((values) => values);
@@ -73,7 +74,7 @@ export async function groupTrips(context, { tripsById, stopsById }) {
     if (!trip.line) return "UNKNOWN_LINE";
     if (trip.hasMalformedRow) return "INVALID_TIMES";
     if (stopCount < 2) return "TOO_FEW_STOP_TIMES";
-    const startSec = convertTimesToOffsets(arrivals, departures, stopCount);
+    const startSec = convertTimesToOffsets(arrivals, dwellTimes, departures, stopCount);
     if (startSec === null) return "INVALID_TIMES";
     const runCount = countTripRuns(trip);
     if (runCount === 0) return null;

@@ -5,50 +5,64 @@
  */
 import { createRowList, sortRowList } from "./rowOrder.js";
 
-// A row is [index of the group's previous row, sequence, value 0, value 1, value 2, value 3].
-const ROW_LENGTH = 6;
-const PAGE_SHIFT = 14;
-const PAGE_ROW_COUNT = 1 << PAGE_SHIFT;
-const PAGE_MASK = PAGE_ROW_COUNT - 1;
+// A short row is [pointer to the group's previous row, sequence, value 0, value 1]. A long row adds values 2 and
+// 3, which are usually 0. A pointer is a row's offset over all pages, which is even, plus 1 for a long row.
+const SHORT_ROW_LENGTH = 4;
+const LONG_ROW_LENGTH = 6;
+const LONG_ROW_TAG = 1;
+const PAGE_SHIFT = 16;
+const PAGE_LENGTH = 1 << PAGE_SHIFT;
+const OFFSET_MASK = PAGE_LENGTH - 2;
 
 export function createGroupedRows(groupCount) {
   // Hermes indexes plain arrays faster than typed ones, so only the pages are typed.
-  const lastRowIndexes = new Array(groupCount).fill(-1);
+  const lastPointers = new Array(groupCount).fill(-1);
   const columns = [[], [], [], []];
   const [column0, column1, column2, column3] = columns;
   const rowList = createRowList();
   const pages = [];
   let lastPage = null;
-  let totalRowCount = 0;
+  let lastPageStart = 0;
+  let freeOffset = PAGE_LENGTH;
+
+  function appendPage() {
+    lastPage = new Int32Array(PAGE_LENGTH);
+    lastPageStart = pages.length * PAGE_LENGTH;
+    freeOffset = 0;
+    pages.push(lastPage);
+  }
 
   /** The values are 32-bit integers. Returns false, and stores nothing, unless `sequence` is a uint32. */
   function appendRow(groupIndex, sequence, value0, value1, value2, value3) {
     if (sequence !== sequence >>> 0) return false;
-    const offset = (totalRowCount & PAGE_MASK) * ROW_LENGTH;
-    if (offset === 0) {
-      lastPage = new Int32Array(PAGE_ROW_COUNT * ROW_LENGTH);
-      pages.push(lastPage);
-    }
+    if (freeOffset + LONG_ROW_LENGTH > PAGE_LENGTH) appendPage();
     const page = lastPage;
-    page[offset] = lastRowIndexes[groupIndex];
+    const offset = freeOffset;
+    page[offset] = lastPointers[groupIndex];
     page[offset + 1] = sequence;
     page[offset + 2] = value0;
     page[offset + 3] = value1;
-    page[offset + 4] = value2;
-    page[offset + 5] = value3;
-    lastRowIndexes[groupIndex] = totalRowCount++;
+    if (value2 === 0 && value3 === 0) {
+      lastPointers[groupIndex] = lastPageStart + offset;
+      freeOffset = offset + SHORT_ROW_LENGTH;
+    } else {
+      page[offset + 4] = value2;
+      page[offset + 5] = value3;
+      lastPointers[groupIndex] = lastPageStart + offset + LONG_ROW_TAG;
+      freeOffset = offset + LONG_ROW_LENGTH;
+    }
     return true;
   }
 
   function listGroupRows(groupIndex) {
-    const { rowIndexes, sequences } = rowList;
+    const { pointers, sequences } = rowList;
     let rowCount = 0;
-    for (let rowIndex = lastRowIndexes[groupIndex]; rowIndex >= 0; rowCount++) {
-      const page = pages[rowIndex >> PAGE_SHIFT];
-      const offset = (rowIndex & PAGE_MASK) * ROW_LENGTH;
-      rowIndexes[rowCount] = rowIndex;
+    for (let pointer = lastPointers[groupIndex]; pointer >= 0; rowCount++) {
+      const page = pages[pointer >> PAGE_SHIFT];
+      const offset = pointer & OFFSET_MASK;
+      pointers[rowCount] = pointer;
       sequences[rowCount] = page[offset + 1] >>> 0;
-      rowIndex = page[offset];
+      pointer = page[offset];
     }
     return sortRowList(rowList, rowCount);
   }
@@ -56,15 +70,16 @@ export function createGroupedRows(groupCount) {
   /** Overwrites the start of each of `columns` with the values of a group, and returns its row count. */
   function loadGroup(groupIndex) {
     const rowCount = listGroupRows(groupIndex);
-    const { rowIndexes } = rowList;
+    const { pointers } = rowList;
     for (let index = 0; index < rowCount; index++) {
-      const rowIndex = rowIndexes[rowCount - 1 - index];
-      const page = pages[rowIndex >> PAGE_SHIFT];
-      const offset = (rowIndex & PAGE_MASK) * ROW_LENGTH;
+      const pointer = pointers[rowCount - 1 - index];
+      const page = pages[pointer >> PAGE_SHIFT];
+      const offset = pointer & OFFSET_MASK;
+      const isLongRow = (pointer & LONG_ROW_TAG) !== 0;
       column0[index] = page[offset + 2];
       column1[index] = page[offset + 3];
-      column2[index] = page[offset + 4];
-      column3[index] = page[offset + 5];
+      column2[index] = isLongRow ? page[offset + 4] : 0;
+      column3[index] = isLongRow ? page[offset + 5] : 0;
     }
     return rowCount;
   }

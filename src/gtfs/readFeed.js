@@ -9,7 +9,7 @@ import { createImportTask } from "./importTask.js";
 import { linkContinuations } from "./linkContinuations.js";
 import { readLines } from "./readLines.js";
 import { readMetadata } from "./readMetadata.js";
-import { readPolylines } from "./readPolylines.js";
+import { indexShapes, readPolylines } from "./readPolylines.js";
 import { readServices } from "./readServices.js";
 import { readStops } from "./readStops.js";
 import { readTransferRules } from "./readTransferRules.js";
@@ -52,10 +52,12 @@ export async function readFeed(file, { signal, onProgress, chunkBytes = DEFAULT_
   const servicesById = await readServices(context);
   const tripsById = await readTrips(context, { linesById, servicesById });
   await readFrequencies(context, tripsById);
+  // Shapes come first, so that their points are garbage before the stop times set the peak memory.
+  const polylinesById = await readPolylines(context, tripsById);
   const grouped = await groupTrips(context, { tripsById, stopsById });
   const { stops, stopIndexesById } = await buildStops(task, grouped.patterns, stopsById);
   const transferRules = await readTransferRules(context, stopIndexesById);
-  const { shapes, shapeIndexesById } = await readPolylines(context, grouped.trips);
+  const { shapes, shapeIndexesById } = await indexShapes(task, grouped.trips, polylinesById);
 
   const { lines, services, headsigns, serviceIndexes, headsignIndexes, patternGroups } = await buildPatterns(
     task,

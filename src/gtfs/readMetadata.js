@@ -1,7 +1,7 @@
 /** Reads agency.txt and feed_info.txt. */
 import { IANAZone } from "luxon";
 import { parseDay } from "../utils/calendarDays.js";
-import { compareIds, compareText, parseWebUrl } from "./cellValues.js";
+import { compareIds, compareText, isBlankRow, parseWebUrl } from "./cellValues.js";
 import { createValueError } from "./importErrors.js";
 import { readRecords } from "./readTable.js";
 
@@ -10,7 +10,10 @@ const AGENCY_TABLE = {
   requiredColumns: ["agency_timezone"],
   optionalColumns: ["agency_id", "agency_name", "agency_url", "agency_fare_url"],
 };
-const FEED_INFO_TABLE = { fileName: "feed_info.txt", optionalColumns: ["feed_version", "feed_end_date"] };
+const FEED_INFO_TABLE = {
+  fileName: "feed_info.txt",
+  optionalColumns: ["feed_publisher_name", "feed_version", "feed_end_date"],
+};
 
 function createTimezoneError(value, row) {
   const { fileName } = AGENCY_TABLE;
@@ -44,6 +47,10 @@ async function readFeedInfo(context) {
   await readRecords(context, FEED_INFO_TABLE, (record) => {
     firstRecord ??= record;
   });
+  // GTFS requires a publisher, so a row with none of the columns means that the header was not recognized.
+  if (firstRecord && isBlankRow(Object.values(firstRecord))) {
+    context.warnings.addWarning("INVALID_ROW", FEED_INFO_TABLE.fileName, "absent feed_publisher_name");
+  }
   const endDate = firstRecord?.feed_end_date ?? "";
   const feedEndDay = parseDay(endDate);
   if (endDate !== "" && feedEndDay === null) {

@@ -49,22 +49,31 @@ function encodePoints([lats, lons], pointCount) {
   return copyText(polyline.encode(coordinates));
 }
 
-/** Returns `{ shapes, shapeIndexesById }` for the shapes of `trips` that have two or more points. */
-export async function readPolylines(context, trips) {
-  const { task } = context;
-  const usedShapeIds = new Set();
-  await task.visitValues(trips, (trip) => usedShapeIds.add(trip.shapeId));
-  usedShapeIds.delete("");
-  const shapeIds = await task.sortValues([...usedShapeIds], compareText);
-  const points = await readPoints(context, shapeIds);
+async function listShapeIds(task, trips) {
+  const shapeIds = new Set();
+  await task.visitValues(trips, (trip) => shapeIds.add(trip.shapeId));
+  shapeIds.delete("");
+  return task.sortValues([...shapeIds], compareText);
+}
 
-  const shapes = [];
-  const shapeIndexesById = new Map();
-  await task.visitValues(shapeIds, (shapeId, groupIndex) => {
+/** Returns a Map from id to encoded polyline for the shapes of running trips that have two or more points. */
+export async function readPolylines(context, tripsById) {
+  const runningTrips = [...tripsById.values()].filter((trip) => trip.service);
+  const shapeIds = await listShapeIds(context.task, runningTrips);
+  const points = await readPoints(context, shapeIds);
+  const polylinesById = new Map();
+  await context.task.visitValues(shapeIds, (shapeId, groupIndex) => {
     const pointCount = points.loadGroup(groupIndex);
-    if (pointCount < 2) return;
-    shapeIndexesById.set(shapeId, shapes.length);
-    shapes.push(encodePoints(points.columns, pointCount));
+    if (pointCount >= 2) polylinesById.set(shapeId, encodePoints(points.columns, pointCount));
   });
-  return { shapes, shapeIndexesById };
+  return polylinesById;
+}
+
+/** Returns `{ shapes, shapeIndexesById }` for the polylines that the stored `trips` use, sorted by id. */
+export async function indexShapes(task, trips, polylinesById) {
+  const shapeIds = (await listShapeIds(task, trips)).filter((shapeId) => polylinesById.has(shapeId));
+  return {
+    shapes: shapeIds.map((shapeId) => polylinesById.get(shapeId)),
+    shapeIndexesById: new Map(shapeIds.map((shapeId, index) => [shapeId, index])),
+  };
 }

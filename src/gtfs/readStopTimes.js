@@ -1,6 +1,6 @@
 /** Reads stop_times.txt, which holds most of a feed's rows, into grouped integer rows. */
 import { STOP_FLAGS } from "../schedule/flags.js";
-import { BLANK_TIME, isBlankRow, parseNumber, parseServiceTime } from "./cellValues.js";
+import { BLANK_TIME, MALFORMED_TIME, isBlankRow, parseNumber, parseServiceTime } from "./cellValues.js";
 import { createGroupedRows } from "./groupedRows.js";
 import { readCellText, readTable } from "./readTable.js";
 
@@ -19,25 +19,45 @@ const NOT_AVAILABLE_TYPE = 1;
 const MAX_CACHED_TIME_COUNT = 200_000;
 const MAX_CACHED_TIME_LENGTH = 12;
 
-/** Returns Maps from id to integer, which spare each row the loads from a trip and a stop object. */
-async function indexIds(task, { tripsById, stopsById }) {
-  const tripIndexes = new Map();
+/**
+ * Returns `findTripIndex(cell)`, which gives a trip's `rowIndex` or undefined. Whether a file is sorted by trip or
+ * by stop_sequence, a trip is usually followed by the same trip as last time. Testing that one first avoids most
+ * lookups in a Map that is too large for the CPU cache.
+ */
+function createTripLookup(tripsById) {
+  const tripIds = [...tripsById.keys()];
+  const nextIndexes = new Array(tripIds.length).fill(0);
+  let previousIndex = 0;
+  return function findTripIndex(cell) {
+    let tripIndex = nextIndexes[previousIndex];
+    if (tripIds[tripIndex] !== cell) {
+      tripIndex = (tripsById.get(cell) ?? tripsById.get(cell.trim()))?.rowIndex;
+      if (tripIndex === undefined) return undefined;
+      nextIndexes[previousIndex] = tripIndex;
+    }
+    previousIndex = tripIndex;
+    return tripIndex;
+  };
+}
+
+/** Returns a Map from id to stop key, without flags, for the stops that have coordinates. */
+async function indexStopKeys(task, stopsById) {
   const stopKeys = new Map();
-  await task.visitValues([...tripsById.values()], (trip) => tripIndexes.set(trip.id, trip.rowIndex));
   await task.visitValues([...stopsById.values()], (stop) => {
     if (stop.hasCoordinates) stopKeys.set(stop.id, stop.rowIndex << STOP_FLAG_BIT_COUNT);
   });
-  return { tripIndexes, stopKeys };
+  return stopKeys;
 }
 
 /**
  * Returns `{ rows, stopHeadsigns }`. `rows` is grouped by the `rowIndex` of the trip, and its columns are the
- * stop key, an index into `stopHeadsigns`, the arrival and the departure.
+ * stop key, the arrival, the dwell time (departure minus arrival) and an index into `stopHeadsigns`.
  */
 export async function readStopTimes(context, { tripsById, stopsById }) {
   const { addWarning } = context.warnings;
   const { noPickup, noDropOff, interpolated } = STOP_FLAGS;
-  const { tripIndexes, stopKeys } = await indexIds(context.task, { tripsById, stopsById });
+  const findTripIndex = createTripLookup(tripsById);
+  const stopKeys = await indexStopKeys(context.task, stopsById);
   const rows = createGroupedRows(tripsById.size);
   const { appendRow } = rows;
   const headsignIndexes = new Map([["", 0]]);
@@ -47,7 +67,8 @@ export async function readStopTimes(context, { tripsById, stopsById }) {
   function parseAndCacheTime(cell) {
     const timeSec = parseServiceTime(cell);
     const isCacheable = cell.length <= MAX_CACHED_TIME_LENGTH && timeCache.size < MAX_CACHED_TIME_COUNT;
-    if (isCacheable) timeCache.set(cell, timeSec);
+    if (timeSec === MALFORMED_TIME) addWarning("INVALID_ROW", fileName, cell.trim());
+    else if (isCacheable) timeCache.set(cell, timeSec);
     return timeSec;
   }
 
@@ -68,14 +89,9 @@ export async function readStopTimes(context, { tripsById, stopsById }) {
     drop_off_type: dropOffColumn,
     stop_headsign: headsignColumn,
   }) {
-    let previousTripId = null;
-    let tripIndex;
     return function visitRow(cells) {
       const tripId = cells[tripColumn];
-      if (tripId !== previousTripId) {
-        tripIndex = tripIndexes.get(tripId) ?? tripIndexes.get(tripId.trim());
-        previousTripId = tripId;
-      }
+      const tripIndex = findTripIndex(tripId);
       if (tripIndex === undefined) {
         if (!isBlankRow(cells)) addWarning("UNKNOWN_TRIP", fileName, tripId.trim());
         return;
@@ -92,7 +108,7 @@ export async function readStopTimes(context, { tripsById, stopsById }) {
       const departure = cells[departureColumn];
       let arrivalSec = timeCache.get(arrival) ?? parseAndCacheTime(arrival);
       let departureSec = arrivalSec;
-      if (departure !== arrival) {
+      if (departure !== arrival && arrivalSec !== MALFORMED_TIME) {
         departureSec = timeCache.get(departure) ?? parseAndCacheTime(departure);
         if (arrivalSec === BLANK_TIME) arrivalSec = departureSec;
         if (departureSec === BLANK_TIME) departureSec = arrivalSec;
@@ -107,7 +123,8 @@ export async function readStopTimes(context, { tripsById, stopsById }) {
       const headsign = headsignColumn < 0 ? "" : cells[headsignColumn];
       const headsignIndex = headsign ? (headsignIndexes.get(headsign) ?? internHeadsign(headsign)) : 0;
       const sequence = +cells[sequenceColumn] || parseNumber(cells[sequenceColumn]);
-      if (!appendRow(tripIndex, sequence, stopKey, headsignIndex, arrivalSec, departureSec)) {
+      if (!appendRow(tripIndex, sequence, stopKey, arrivalSec, departureSec - arrivalSec, headsignIndex)) {
+        addWarning("INVALID_ROW", fileName, `stop_sequence ${cells[sequenceColumn].trim()}`);
         const trip = tripsById.get(tripId.trim());
         trip.hasSkippedStopTime = true;
         trip.hasMalformedRow = true;

@@ -1,5 +1,4 @@
 /** Reads the rows of transfers.txt that restrict a transfer between two stops. */
-import { parseNumber } from "./cellValues.js";
 import { readRecords } from "./readTable.js";
 
 const SCOPE_COLUMNS = ["from_route_id", "to_route_id", "from_trip_id", "to_trip_id"];
@@ -12,6 +11,10 @@ const TRANSFER_TABLE = {
 const MINIMUM_TIME_TYPE = 2;
 const FORBIDDEN_TYPE = 3;
 
+function reportMalformedCell(context, record, column) {
+  context.warnings.addWarning("INVALID_ROW", TRANSFER_TABLE.fileName, `${column} ${record[column]}`);
+}
+
 function compareRules(left, right) {
   return left.fromStopIndex - right.fromStopIndex || left.toStopIndex - right.toStopIndex;
 }
@@ -20,7 +23,8 @@ function compareRules(left, right) {
 export async function readTransferRules(context, stopIndexesById) {
   const rules = new Map();
   await readRecords(context, TRANSFER_TABLE, (record) => {
-    const transferType = parseNumber(record.transfer_type);
+    const transferType = Number(record.transfer_type);
+    if (Number.isNaN(transferType)) reportMalformedCell(context, record, "transfer_type");
     const isForbidden = transferType === FORBIDDEN_TYPE;
     if (!isForbidden && transferType !== MINIMUM_TIME_TYPE) return;
     if (SCOPE_COLUMNS.some((column) => record[column] !== "")) return;
@@ -30,8 +34,7 @@ export async function readTransferRules(context, stopIndexesById) {
 
     const minDurationSec = isForbidden ? 0 : Math.ceil(Number(record.min_transfer_time));
     if (!Number.isFinite(minDurationSec)) {
-      const value = `min_transfer_time ${record.min_transfer_time}`;
-      context.warnings.addWarning("INVALID_ROW", TRANSFER_TABLE.fileName, value);
+      reportMalformedCell(context, record, "min_transfer_time");
       return;
     }
     const key = `${fromStopIndex} ${toStopIndex}`;

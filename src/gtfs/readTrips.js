@@ -35,7 +35,7 @@ export function readTrips(context, { linesById, servicesById }) {
     service: servicesById.get(record.service_id),
     headsign: internText(record.trip_headsign),
     directionId: parseDirectionId(record.direction_id),
-    blockId: record.block_id,
+    blockId: internText(record.block_id),
     shapeId: internText(record.shape_id),
     // Set by readFrequencies and readStopTimes.
     frequencies: null,

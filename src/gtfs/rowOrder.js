@@ -1,6 +1,6 @@
 /**
  * Orders the rows of one group by descending sequence, in place, and drops rows that repeat a sequence.
- * `rowIndexes` and `sequences` are reused arrays whose first `rowCount` elements run from the group's last row
+ * `pointers` and `sequences` are reused arrays whose first `rowCount` elements run from the group's last row
  * in the file to its first. The first row with a sequence is therefore written last, and wins.
  */
 
@@ -8,22 +8,22 @@
 const MAX_DENSE_RANGE_FACTOR = 16;
 const MAX_SLOT_COUNT = 1_000_000;
 
-function sortDenseRows({ rowIndexes, sequences, slots }, rowCount, maxSequence, slotCount) {
+function sortDenseRows({ pointers, sequences, slots }, rowCount, maxSequence, slotCount) {
   for (let slot = 0; slot < slotCount; slot++) slots[slot] = -1;
-  for (let index = 0; index < rowCount; index++) slots[maxSequence - sequences[index]] = rowIndexes[index];
+  for (let index = 0; index < rowCount; index++) slots[maxSequence - sequences[index]] = pointers[index];
   let keptRowCount = 0;
   for (let slot = 0; slot < slotCount; slot++) {
-    const rowIndex = slots[slot];
-    if (rowIndex >= 0) rowIndexes[keptRowCount++] = rowIndex;
+    const pointer = slots[slot];
+    if (pointer >= 0) pointers[keptRowCount++] = pointer;
   }
   return keptRowCount;
 }
 
-function sortSparseRows({ rowIndexes, sequences }, rowCount) {
-  const rowIndexesBySequence = new Map();
+function sortSparseRows({ pointers, sequences }, rowCount) {
+  const pointersBySequence = new Map();
   const sortedSequences = new Uint32Array(rowCount);
   for (let index = 0; index < rowCount; index++) {
-    rowIndexesBySequence.set(sequences[index], rowIndexes[index]);
+    pointersBySequence.set(sequences[index], pointers[index]);
     sortedSequences[index] = sequences[index];
   }
   sortedSequences.sort();
@@ -31,17 +31,17 @@ function sortSparseRows({ rowIndexes, sequences }, rowCount) {
   let previousSequence = -1;
   for (let index = rowCount - 1; index >= 0; index--) {
     const sequence = sortedSequences[index];
-    if (sequence !== previousSequence) rowIndexes[keptRowCount++] = rowIndexesBySequence.get(sequence);
+    if (sequence !== previousSequence) pointers[keptRowCount++] = pointersBySequence.get(sequence);
     previousSequence = sequence;
   }
   return keptRowCount;
 }
 
 export function createRowList() {
-  return { rowIndexes: [], sequences: [], slots: [] };
+  return { pointers: [], sequences: [], slots: [] };
 }
 
-/** Reorders `rowList.rowIndexes` and returns the number of rows that it keeps. */
+/** Reorders `rowList.pointers` and returns the number of rows that it keeps. */
 export function sortRowList(rowList, rowCount) {
   const { sequences } = rowList;
   let minSequence = Infinity;

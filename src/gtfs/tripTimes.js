@@ -15,16 +15,17 @@ function unwrapTime(timeSec, previousSec) {
 }
 
 /**
- * Replaces the first `stopCount` times with offsets from the first departure, and leaves blank times as they
- * are. Returns that departure, or null when an end is untimed or a time is malformed or decreasing.
+ * Overwrites the first `stopCount` of `arrivals` and `departures` with offsets from the first departure, except
+ * where the arrival is blank. Returns that departure, or null when an end is untimed or a time is malformed or
+ * decreasing.
  */
-export function convertTimesToOffsets(arrivals, departures, stopCount) {
-  if (arrivals[0] < 0 || departures[0] < 0 || arrivals[stopCount - 1] < 0) return null;
-  const startSec = unwrapTime(departures[0], arrivals[0]);
+export function convertTimesToOffsets(arrivals, dwellTimes, departures, stopCount) {
+  if (arrivals[0] < 0 || arrivals[stopCount - 1] < 0) return null;
+  const startSec = unwrapTime(arrivals[0] + dwellTimes[0], arrivals[0]);
   let previousSec = 0;
   for (let stopPosition = 0; stopPosition < stopCount; stopPosition++) {
     let arrivalSec = arrivals[stopPosition];
-    let departureSec = departures[stopPosition];
+    let departureSec = arrivalSec + dwellTimes[stopPosition];
     if (arrivalSec < previousSec || departureSec < arrivalSec) {
       if (arrivalSec === BLANK_TIME) continue;
       if (arrivalSec < 0 || departureSec < 0) return null;

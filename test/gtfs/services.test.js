@@ -1,7 +1,7 @@
 /** Calendars, the feed's date range and its time zone. */
 import { formatIsoDate } from "../../src/utils/calendarDays.js";
 import { buildSchedule } from "../support/feedBuilder.js";
-import { STOP_TIMES, importFiles } from "./importHelpers.js";
+import { STOP_TIMES, importFiles, listWarnings } from "./importHelpers.js";
 
 const trips = [{ stopTimes: STOP_TIMES }];
 const EXCEPTIONS_HEADER = "service_id,date,exception_type\n";
@@ -28,6 +28,12 @@ test.each([
   const { feed } = await importService({}, { feedEndDate });
 
   expect(formatIsoDate(feed.validThroughDay)).toBe(expectedDate);
+});
+
+test("reports a feed_info.txt whose header is not recognized", async () => {
+  const schedule = await importFiles({ "feed_info.txt": "Feed Version,Feed End Date\n1,20270630\n" });
+
+  expect(listWarnings(schedule)).toEqual([["INVALID_ROW", "feed_info.txt", 1]]);
 });
 
 test("reads a feed that has only calendar_dates.txt", async () => {

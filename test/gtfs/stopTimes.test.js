@@ -158,8 +158,6 @@ test.each([
   ["one stop time", ["08:00"], "TOO_FEW_STOP_TIMES"],
   ["an untimed first stop", ["", "08:10"], "INVALID_TIMES"],
   ["an untimed last stop", ["08:00", ""], "INVALID_TIMES"],
-  ["a time with a meridiem", ["08:00", "8:05 PM", "21:00"], "INVALID_TIMES"],
-  ["minute 60", ["08:00", "08:60"], "INVALID_TIMES"],
   ["a decreasing time", ["08:00", "", "07:59"], "INVALID_TIMES"],
   ["a time exactly 12 hours before the previous one", ["20:00", "08:00"], "INVALID_TIMES"],
 ])("skips and reports a trip with %s", async (_, times, expectedCode) => {
@@ -170,6 +168,26 @@ test.each([
   expect(schedule.trips.ids).not.toContain("T1");
   expect(listWarnings(schedule)).toEqual([[expectedCode, "trips.txt", 1]]);
 });
+
+test.each([
+  ["8:05 PM", "8:05 PM", "8:05 PM"],
+  ["08:05", "08:60:00", "08:60:00"],
+  ["", "8.05", "8.05"],
+])(
+  "invalidates a trip with the arrival %p and the departure %p, and quotes the value",
+  async (arrival, departure, expectedValue) => {
+    const stopTimes = [
+      ["A", "08:00"],
+      ["B", arrival, { departure }],
+      ["C", "21:00"],
+    ];
+
+    await expect(importStopTimes(stopTimes)).rejects.toMatchObject({
+      code: "TOO_MANY_INVALID_TRIPS",
+      message: expect.stringContaining(`"${expectedValue}"`),
+    });
+  },
+);
 
 test("skips and reports a trip of an unknown line", async () => {
   const trips = addValidTrips([{ lineId: "L2", stopTimes: STOP_TIMES }]);

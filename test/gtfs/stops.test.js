@@ -1,6 +1,6 @@
 /** Stored stops, root stops and transfer rules. */
 import { buildSchedule } from "../support/feedBuilder.js";
-import { STOP_TIMES } from "./importHelpers.js";
+import { STOP_TIMES, listWarnings } from "./importHelpers.js";
 
 const trips = [{ stopTimes: STOP_TIMES }];
 
@@ -127,6 +127,18 @@ describe("transfer rules", () => {
       { fromStopIndex: 2, toStopIndex: 1, isForbidden: true, minDurationSec: 0 },
     ]);
   });
+
+  test.each([{ transferType: "none" }, { transferType: 2, minTransferSec: "5 min" }])(
+    "reports the malformed row %j",
+    async (row) => {
+      const schedule = await buildSchedule({
+        trips,
+        transfers: [{ fromStopId: "A", toStopId: "B", ...row }],
+      });
+
+      expect(listWarnings(schedule)).toEqual([["INVALID_ROW", "transfers.txt", 1]]);
+    },
+  );
 
   test("keeps the strictest of the rows for one pair of stops", async () => {
     const rows = [300, 600, 400].map((minTransferSec) => ({ transferType: 2, minTransferSec }));

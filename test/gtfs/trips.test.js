@@ -53,7 +53,10 @@ describe("frequencies", () => {
     });
 
     expect(schedule.trips.ids).not.toContain("T1");
-    expect(listWarnings(schedule)).toEqual([["INVALID_TIMES", "trips.txt", 1]]);
+    expect(listWarnings(schedule)).toEqual([
+      ["INVALID_ROW", "frequencies.txt", 1],
+      ["INVALID_TIMES", "trips.txt", 1],
+    ]);
   });
 });
 
