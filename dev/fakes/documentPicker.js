@@ -2,8 +2,13 @@
 
 export function createFakeDocumentPicker() {
   let pickedFile = null;
+  const deletedUris = [];
 
   return {
+    deletedUris,
+    async deleteCopy(uri) {
+      deletedUris.push(uri);
+    },
     pickZipFile: async () => pickedFile,
     setPickedFile(file) {
       pickedFile = file;

@@ -18,5 +18,6 @@ export function createDeviceDocumentPicker() {
       const [{ uri, name, size }] = assets;
       return { uri, name, byteCount: size ?? new File(uri).size };
     },
+    deleteCopy: async (uri) => new File(uri).delete(),
   };
 }

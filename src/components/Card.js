@@ -10,8 +10,19 @@ export function Card({ style, ...viewProps }) {
 }
 
 /** One row of a card. A virtualized list renders these directly. */
-export function CardSegment({ isFirst, isLast, children }) {
-  return <View style={[styles.segment, isFirst && styles.first, isLast && styles.last]}>{children}</View>;
+export function CardSegment({ isFirst, isLast, hasDivider = true, children }) {
+  return (
+    <View
+      style={[
+        styles.segment,
+        isFirst && styles.first,
+        isLast && styles.last,
+        !isLast && !hasDivider && styles.undivided,
+      ]}
+    >
+      {children}
+    </View>
+  );
 }
 
 /** A card whose children are rows with a divider between them. */
@@ -38,5 +49,6 @@ const styles = StyleSheet.create({
   },
   first: { borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
+  undivided: { borderBottomWidth: 0 },
   padded: { padding: SPACING.lg, gap: SPACING.md },
 });
