@@ -1,4 +1,5 @@
-/** One departure: its line, headsign, time and countdown. A screen reader reads it as one sentence. */
+/** One departure: its line, headsign, time and countdown. It opens Trip detail. */
+import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../hooks/useLocale.js";
 import { useSchedule } from "../hooks/useSchedule.js";
@@ -6,23 +7,26 @@ import { describeDeparture, formatDepartureStatus } from "../i18n/departureForma
 import { COLORS } from "../theme/colors.js";
 import { SPACING } from "../theme/layout.js";
 import { formatName } from "../utils/displayNames.js";
+import { getTripPath } from "../utils/routerPaths.js";
 import { AppText } from "./AppText.js";
 import { LineBadge } from "./LineBadge.js";
 import { Pill } from "./Pill.js";
 import { TimeText } from "./TimeText.js";
+import { Touchable } from "./Touchable.js";
 import { WrapRow } from "./WrapRow.js";
 
 /** `viewedDay` is the date that the list is for. `isPast` dims a departure before the list's time. */
 export function DepartureRow({ departure, nowAt, viewedDay, isPast = false }) {
   const { t } = useLocale();
-  const { timezone } = useSchedule().feed;
+  const schedule = useSchedule();
+  const { timezone } = schedule.feed;
   const { departureAt, line, headsign, isApproximate, isFirst, isLast } = departure;
   const status = formatDepartureStatus(t, timezone, departureAt, { nowAt, viewedDay });
   const color = isPast ? COLORS.textSubtle : COLORS.text;
   return (
-    <View
-      accessible
+    <Touchable
       aria-label={describeDeparture(t, timezone, departure, status)}
+      onPress={() => router.push(getTripPath(schedule, departure))}
       style={[styles.row, isPast && styles.pastRow]}
     >
       <View style={styles.service}>
@@ -48,7 +52,7 @@ export function DepartureRow({ departure, nowAt, viewedDay, isPast = false }) {
           </AppText>
         )}
       </View>
-    </View>
+    </Touchable>
   );
 }
 

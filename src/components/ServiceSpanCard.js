@@ -13,16 +13,16 @@ import { AppText } from "./AppText.js";
 import { Card } from "./Card.js";
 import { TimeText } from "./TimeText.js";
 
-/** A time after midnight carries its weekday, because it is not on the date of its service day. */
-function SpanTime({ label, at, serviceDay }) {
+/** A time carries its weekday unless its date is both `serviceDay` and `viewedDay`. */
+export function SpanTime({ label, at, serviceDay, viewedDay, ...timeProps }) {
   const { t } = useLocale();
   const day = getLocalDay(useSchedule().feed.timezone, at);
   return (
     <View>
       <AppText variant="caption" color={COLORS.textSecondary}>
-        {joinDetails([label, day !== serviceDay && formatShortWeekday(t, day)])}
+        {joinDetails([label, (day !== serviceDay || day !== viewedDay) && formatShortWeekday(t, day)])}
       </AppText>
-      <TimeText at={at} variant="heading" />
+      <TimeText at={at} variant="heading" {...timeProps} />
     </View>
   );
 }
@@ -47,8 +47,18 @@ export function ServiceSpanCard({ span, viewedDay, scope }) {
       </View>
       {span ? (
         <>
-          <SpanTime label={t("common.first")} at={span.firstAt} serviceDay={span.serviceDay} />
-          <SpanTime label={t("common.last")} at={span.lastAt} serviceDay={span.serviceDay} />
+          <SpanTime
+            label={t("common.first")}
+            at={span.firstAt}
+            serviceDay={span.serviceDay}
+            viewedDay={viewedDay}
+          />
+          <SpanTime
+            label={t("common.last")}
+            at={span.lastAt}
+            serviceDay={span.serviceDay}
+            viewedDay={viewedDay}
+          />
         </>
       ) : (
         <AppText color={COLORS.textSecondary}>{t("stopDetail.noService")}</AppText>

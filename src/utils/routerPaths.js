@@ -40,11 +40,32 @@ export function getLinePath({ lineId }) {
   return `/line/${encodeIdParameter(lineId)}`;
 }
 
-/** The start time tells apart the trips of one frequency template. `stopPosition` is the stop to highlight. */
-export function getTripPath(schedule, { tripIndex, serviceDay, stopPosition }) {
-  return buildPath(`/trip/${encodeIdParameter(schedule.trips.ids[tripIndex])}`, {
+/**
+ * The start time tells apart the trips of one frequency template. The optional `stopPosition` is the stop to
+ * highlight. Its stop id goes with it, because a sync can put another stop at that position.
+ */
+export function getTripPath({ trips, patterns, stops }, { tripIndex, serviceDay, stopPosition }) {
+  const { stopIndexes } = patterns[trips.patternIndexes[tripIndex]];
+  return buildPath(`/trip/${encodeIdParameter(trips.ids[tripIndex])}`, {
     date: formatIsoDate(serviceDay),
-    startSec: schedule.trips.startSecs[tripIndex],
+    startSec: trips.startSecs[tripIndex],
     stopPosition,
+    stopId: stops[stopIndexes[stopPosition]]?.id,
+  });
+}
+
+/** The `lineId` filter is optional. */
+export function getStopTimetablePath({ stopId, mode, lineId, serviceDay }) {
+  return buildPath(`/timetable/stop/${encodeIdParameter(stopId)}`, {
+    mode,
+    lineId,
+    date: formatIsoDate(serviceDay),
+  });
+}
+
+export function getLineTimetablePath({ lineId, directionId, serviceDay }) {
+  return buildPath(`/timetable/line/${encodeIdParameter(lineId)}`, {
+    directionId,
+    date: formatIsoDate(serviceDay),
   });
 }

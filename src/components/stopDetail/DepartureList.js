@@ -1,11 +1,9 @@
 /** A stop's departures: those of the last minutes, dimmed, and then the next ones. */
-import { useLocale } from "../../hooks/useLocale.js";
+import { ApproximateNote } from "../ApproximateNote.js";
 import { RowCard } from "../Card.js";
 import { DepartureRow } from "../DepartureRow.js";
-import { Note } from "../Note.js";
 
 export function DepartureList({ board, nowAt, viewedDay }) {
-  const { t } = useLocale();
   const departures = [...board.recentDepartures, ...board.departures];
   if (departures.length === 0) return null;
   return (
@@ -21,9 +19,7 @@ export function DepartureList({ board, nowAt, viewedDay }) {
           />
         ))}
       </RowCard>
-      {departures.some((departure) => departure.isApproximate) && (
-        <Note tone="neutral" message={t("common.approximateNote")} />
-      )}
+      <ApproximateNote times={departures} />
     </>
   );
 }

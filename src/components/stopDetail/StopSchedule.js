@@ -5,10 +5,11 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { formatLineName } from "../../utils/displayNames.js";
+import { getStopTimetablePath } from "../../utils/routerPaths.js";
 import { getLocalDay } from "../../utils/timeZones.js";
 import { DateTimeField } from "../DateTimeField.js";
-import { SectionHeading } from "../SectionHeading.js";
 import { ServiceSpanCard } from "../ServiceSpanCard.js";
+import { ScheduledHeading } from "../timetable/ScheduledHeading.js";
 import { DepartureList } from "./DepartureList.js";
 import { LineFilter } from "./LineFilter.js";
 import { NoDepartures } from "./NoDepartures.js";
@@ -24,6 +25,7 @@ export function StopSchedule({ stop, mode, line, initialAt, onChangeLine }) {
   const lineId = line?.id ?? null;
   const board = useDepartureBoard({ stopId: stop.id, mode, lineId, at });
   const scope = line ? t("common.line", { name: formatLineName(line) }) : t("stopDetail.allLines");
+  const serviceDay = board.span?.serviceDay ?? viewedDay;
   return (
     <>
       <DateTimeField chosenAt={chosenAt} onChange={setChosenAt} />
@@ -38,7 +40,7 @@ export function StopSchedule({ stop, mode, line, initialAt, onChangeLine }) {
           <ServiceSpanCard span={board.span} viewedDay={viewedDay} scope={scope} />
         </>
       )}
-      <SectionHeading title={t("common.scheduled")} />
+      <ScheduledHeading timetablePath={getStopTimetablePath({ stopId: stop.id, mode, lineId, serviceDay })} />
       <DepartureList board={board} nowAt={nowAt} viewedDay={viewedDay} />
       {board.emptyReason && <NoDepartures reason={board.emptyReason} onChangeTime={setChosenAt} />}
     </>

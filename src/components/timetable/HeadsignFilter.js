@@ -1,0 +1,42 @@
+/** One line's headsigns with their marks. Selecting one hides the departures of the others. */
+import { ScrollView, StyleSheet } from "react-native";
+import { useLocale } from "../../hooks/useLocale.js";
+import { joinDetails } from "../../i18n/valueFormats.js";
+import { SPACING } from "../../theme/layout.js";
+import { formatName } from "../../utils/displayNames.js";
+import { Button } from "../Button.js";
+
+/** `headsign` is the selected headsign, or null for all. */
+export function HeadsignFilter({ legend, headsign, onChange }) {
+  const { t } = useLocale();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scroll}
+      contentContainerStyle={styles.options}
+    >
+      {legend.map((entry) => {
+        const isSelected = entry.headsign === headsign;
+        const name = formatName(entry.headsign);
+        return (
+          <Button
+            key={entry.headsign}
+            role="checkbox"
+            aria-checked={isSelected}
+            aria-label={t("timetable.onlyDestination", { headsign: name })}
+            variant={isSelected ? "tinted" : "outlined"}
+            icon={isSelected ? "checkmark" : undefined}
+            label={joinDetails([entry.mark, name])}
+            onPress={() => onChange(isSelected ? null : entry.headsign)}
+          />
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scroll: { flexGrow: 0, marginHorizontal: -SPACING.lg },
+  options: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,64 @@
+/** A timetable's table: one virtualized row per hour, opened at the hour of the next departure. */
+import { FlashList } from "@shopify/flash-list";
+import { StyleSheet, View } from "react-native";
+import { useLocale } from "../../hooks/useLocale.js";
+import { COLORS } from "../../theme/colors.js";
+import { SPACING } from "../../theme/layout.js";
+import { AppText } from "../AppText.js";
+import { ApproximateNote } from "../ApproximateNote.js";
+import { LineBadge } from "../LineBadge.js";
+import { SectionHeading } from "../SectionHeading.js";
+import { HourRow } from "./HourRow.js";
+import { TimetableLegend } from "./TimetableLegend.js";
+
+/** `timetable` is the result of `useTimetable`. */
+export function HourList({ timetable: { hours, legend, hasOneLine, nextAt }, dayName }) {
+  const { t } = useLocale();
+  const nextHourIndex = hours.findIndex((hour) =>
+    hour.departures.some(({ departureAt }) => departureAt === nextAt),
+  );
+  return (
+    <>
+      <SectionHeading
+        title={t("common.scheduled")}
+        action={
+          <>
+            <AppText variant="label" color={COLORS.textSecondary}>
+              {dayName}
+            </AppText>
+            {hasOneLine && <LineBadge line={legend[0].line} isSmall />}
+          </>
+        }
+        style={styles.heading}
+      />
+      <FlashList
+        data={hours}
+        renderItem={({ item, index }) => (
+          <HourRow
+            hourGroup={item}
+            nextAt={index === nextHourIndex ? nextAt : null}
+            hasLineBadges={!hasOneLine}
+          />
+        )}
+        keyExtractor={(hour) => String(hour.startAt)}
+        initialScrollIndex={nextHourIndex > 0 ? nextHourIndex : undefined}
+        ListFooterComponent={
+          <View style={styles.footer}>
+            <TimetableLegend legend={legend} />
+            <ApproximateNote times={hours.flatMap((hour) => hour.departures)} />
+          </View>
+        }
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderBottomWidth: 1,
+    borderColor: COLORS.border,
+  },
+  footer: { gap: SPACING.md, padding: SPACING.lg },
+});
