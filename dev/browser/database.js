@@ -1,6 +1,6 @@
 /**
  * A database adapter over in-memory SQLite, because expo-sqlite's browser storage holds only five files.
- * Opening reads the database from `fileSystem`, and closing writes it back.
+ * Opening reads the database from `fileSystem`, and closing writes it back if it has changed.
  */
 import { fromHex } from "@exodus/bytes/hex.js";
 import { deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
@@ -25,28 +25,44 @@ async function selectRows(connection, sql, parameters) {
 }
 
 export function createMemoryDatabase(fileSystem) {
+  // Copying a database into SQLite is slow, so an unchanged one stays open for the next reader of its path.
+  let idle = null;
+
   async function openConnection(path) {
-    if ((await fileSystem.getFileSize(path)) > 0) {
-      return deserializeDatabaseAsync(await fileSystem.readFile(path), OPEN_OPTIONS);
-    }
+    const hasContent = (await fileSystem.getFileSize(path)) > 0;
+    const previous = idle;
+    idle = null;
+    if (hasContent && previous?.path === path) return previous.connection;
+    await previous?.connection.closeAsync();
+    if (hasContent) return deserializeDatabaseAsync(await fileSystem.readFile(path), OPEN_OPTIONS);
     await fileSystem.writeFile(path, new Uint8Array());
     return openDatabaseAsync(":memory:", OPEN_OPTIONS);
+  }
+
+  async function saveAndClose(path, connection) {
+    const bytes = await connection.serializeAsync();
+    await connection.closeAsync();
+    const isDeleted = (await fileSystem.getFileSize(path)) === null;
+    if (bytes && !isDeleted) await fileSystem.writeFile(path, bytes);
   }
 
   return {
     async openDatabase(path) {
       const connection = await openConnection(path);
+      let hasChanged = false;
       return {
-        execute: (sql) => connection.execAsync(sql),
+        async execute(sql) {
+          hasChanged = true;
+          await connection.execAsync(sql);
+        },
         async run(sql, parameters = []) {
+          hasChanged = true;
           await connection.runAsync(sql, parameters);
         },
         getRows: (sql, parameters = []) => selectRows(connection, sql, parameters),
         async close() {
-          const bytes = await connection.serializeAsync();
-          await connection.closeAsync();
-          const isDeleted = (await fileSystem.getFileSize(path)) === null;
-          if (bytes && !isDeleted) await fileSystem.writeFile(path, bytes);
+          if (hasChanged) await saveAndClose(path, connection);
+          else idle = { path, connection };
         },
       };
     },

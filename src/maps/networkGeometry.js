@@ -8,22 +8,40 @@ import { getProjection, projectPatternStops, projectShape } from "./projection.j
 /** Greater than the range of the sum of two y coordinates, in meters. */
 const SEGMENT_KEY_FACTOR = 5e7;
 
-/** Returns one `{ pattern, shapeIndex }` for each shape of each line, and for each pattern that has no shape. */
+function findShapeIndex({ trips }, { firstTripIndex, tripCount }) {
+  return (
+    trips.shapeIndexes.subarray(firstTripIndex, firstTripIndex + tripCount).find((index) => index >= 0) ?? -1
+  );
+}
+
+/** Patterns with a shape come first, and longer ones before shorter ones. */
+function compareShapePriority(left, right) {
+  return (
+    Number(left.shapeIndex < 0) - Number(right.shapeIndex < 0) ||
+    right.pattern.stopIndexes.length - left.pattern.stopIndexes.length
+  );
+}
+
+/**
+ * Returns `{ pattern, shapeIndex }` for enough patterns to cover every pair of consecutive stops of every line.
+ * Most short turns add no pair, so their shapes are never read.
+ */
 export function listNetworkShapes(schedule, { mode, day }) {
-  const entries = new Map();
-  for (const pattern of listPatterns(schedule, { mode, day })) {
-    const { firstTripIndex, tripCount } = pattern;
-    const shapeIndexes = new Set(
-      schedule.trips.shapeIndexes.subarray(firstTripIndex, firstTripIndex + tripCount),
-    );
-    if (shapeIndexes.size > 1) shapeIndexes.delete(-1);
-    for (const shapeIndex of shapeIndexes) {
-      const key =
-        shapeIndex < 0 ? `pattern ${pattern.index}` : `line ${pattern.lineIndex} shape ${shapeIndex}`;
-      entries.set(key, { pattern, shapeIndex });
+  const stopCount = schedule.stops.length;
+  const pairKeys = new Set();
+
+  function addStopPairs({ lineIndex, stopIndexes }) {
+    const previousSize = pairKeys.size;
+    for (let position = 1; position < stopIndexes.length; position++) {
+      pairKeys.add((lineIndex * stopCount + stopIndexes[position - 1]) * stopCount + stopIndexes[position]);
     }
+    return pairKeys.size > previousSize;
   }
-  return [...entries.values()];
+
+  return listPatterns(schedule, { mode, day })
+    .map((pattern) => ({ pattern, shapeIndex: findShapeIndex(schedule, pattern) }))
+    .sort(compareShapePriority)
+    .filter(({ pattern }) => addStopPairs(pattern));
 }
 
 /** Returns the parts of `points` whose segments are not in `segmentKeys`, and adds those segments to it. */

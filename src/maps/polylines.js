@@ -28,7 +28,8 @@ export function cullPolylines(polylines, camera, viewport) {
   const { left, top, right, bottom } = visibleBounds;
   const parts = [];
   for (const { bounds, levels } of polylines) {
-    if (!hasOverlap(bounds, visibleBounds)) continue;
+    const extent = (bounds.right - bounds.left + bounds.bottom - bounds.top) * camera.scale;
+    if (extent < MAX_ERROR || !hasOverlap(bounds, visibleBounds)) continue;
     const points = levels[levelIndex];
     let part = null;
     for (let index = 1; index < points.length; index++) {
