@@ -100,7 +100,10 @@ export default defineConfig([
     ignores: ["dev/index.js", "dev/browser/**", "dev/fakes/**"],
     languageOptions: { globals: globals.node },
   },
-  { files: ["dev/browser/**", "scripts/screenshots/**"], languageOptions: { globals: globals.browser } },
+  {
+    files: ["dev/browser/**", "scripts/screenshots/**", "src/mapRenderer/**"],
+    languageOptions: { globals: globals.browser },
+  },
   { files: ["test/**"], languageOptions: { globals: globals.jest } },
 
   restrictImports(["src/**"], [TOOLING_IMPORTS, ADAPTER_IMPORTS]),

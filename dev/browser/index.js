@@ -4,6 +4,7 @@ import { createDeviceApplication } from "../../src/adapters/application.js";
 import { createDeviceClock } from "../../src/adapters/clock.js";
 import { createDeviceHttp } from "../../src/adapters/http.js";
 import { createDeviceLocalization } from "../../src/adapters/localization.js";
+import { createMapRendererView } from "../../src/adapters/views/MapRenderer.js";
 import { createFakeDocumentPicker } from "../fakes/documentPicker.js";
 import { createFakeHaptics } from "../fakes/haptics.js";
 import { createFakeKeepAwake } from "../fakes/keepAwake.js";
@@ -37,7 +38,12 @@ export function createBrowserAdapters() {
     location: createBrowserLocation(),
     notifications: createFakeNotifications(clock),
     storage: createFakeStorage(),
-    views: { DateTimePicker, StreetMap: null, WebView },
+    views: {
+      DateTimePicker,
+      MapRenderer: createMapRendererView({ WebView, readText: async (uri) => (await fetch(uri)).text() }),
+      StreetMap: null,
+      WebView,
+    },
   };
   // Screenshot scenarios and the browser console navigate and control the fakes through this object.
   globalThis.preview = { adapters, router };

@@ -1,4 +1,5 @@
 // Everything through which the released app touches the device and the network.
+import { File } from "expo-file-system";
 import { Platform } from "react-native";
 import { WebView } from "react-native-webview";
 import { TRANSIT_SYSTEMS } from "../config/transitSystems.js";
@@ -21,6 +22,7 @@ import { createDevicePlaces } from "./places.js";
 import { createDeviceStorage } from "./storage.js";
 import { AndroidDateTimePicker } from "./views/AndroidDateTimePicker.js";
 import { IosDateTimePicker } from "./views/IosDateTimePicker.js";
+import { createMapRendererView } from "./views/MapRenderer.js";
 import { isStreetMapAvailable, StreetMap } from "./views/StreetMap.js";
 
 export function createDeviceAdapters() {
@@ -45,6 +47,7 @@ export function createDeviceAdapters() {
     catalog: TRANSIT_SYSTEMS,
     views: {
       DateTimePicker: Platform.OS === "android" ? AndroidDateTimePicker : IosDateTimePicker,
+      MapRenderer: createMapRendererView({ WebView, readText: (uri) => new File(uri).text() }),
       StreetMap: isStreetMapAvailable() ? StreetMap : null,
       WebView,
     },

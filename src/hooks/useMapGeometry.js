@@ -8,15 +8,17 @@ import { useOpenSchedule } from "./useSchedule.js";
 
 const NETWORK_CACHE_DURATION_MS = 3_600_000;
 
+/** The network's `key` changes with the schedule and the mode, when a camera over it is no longer valid. */
 export function useNetworkQuery(mode) {
   const context = useAppContext();
   const openSchedule = useOpenSchedule();
   const day = useCurrentDay();
+  const key = `${openSchedule.fileName} ${mode}`;
   return useQuery({
-    queryKey: ["mapNetwork", mode, openSchedule.fileName, day],
-    queryFn: async () => ({ mode, ...(await loadNetwork(context, openSchedule, { mode, day })) }),
-    // The map stays in position while it reloads at midnight or after a sync.
-    placeholderData: (previous) => (previous?.mode === mode ? previous : undefined),
+    queryKey: ["mapNetwork", key, day],
+    queryFn: async () => ({ key, ...(await loadNetwork(context, openSchedule, { mode, day })) }),
+    // The map stays in position while it reloads at midnight.
+    placeholderData: (previous) => (previous?.key === key ? previous : undefined),
     staleTime: Infinity,
     gcTime: NETWORK_CACHE_DURATION_MS,
   });

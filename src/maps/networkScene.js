@@ -15,6 +15,8 @@ const LINE_LABEL_MARGIN = 10;
 const LINE_LABEL_FRACTIONS = [0.5, 0.3, 0.7, 0.1, 0.9];
 const TAP_RADIUS = 22;
 
+export const RIDER_RADIUS = 10;
+
 export function listVisibleStops(network, camera, viewport) {
   const visibleBounds = getVisibleBounds(camera, viewport);
   return network.stops
@@ -58,8 +60,8 @@ export function listVisiblePaths(lines, camera, viewport) {
     .filter(({ parts }) => parts.length > 0);
 }
 
-/** Returns `{ paths, stops, labels, lineWidth, stopRadius }`. No label overlaps one of `reservedBounds`. */
-export function buildNetworkScene(network, { camera, viewport, textScale, reservedBounds = [] }) {
+/** Returns `{ paths, stops, labels, riderPoint, stopRadius, lineWidth }`. No label overlaps `reservedBounds`. */
+export function buildNetworkScene(network, { camera, viewport, textScale, riderPoint, reservedBounds = [] }) {
   const hasNames = network.stops.length <= SMALL_NETWORK_STOP_COUNT || isStreetLevel(network, camera);
   const hasMarkers = hasNames || network.stopSpacingM * camera.scale >= MIN_MARKER_SPACING;
   const stopRadius = hasNames ? 5.5 : 3;
@@ -68,9 +70,11 @@ export function buildNetworkScene(network, { camera, viewport, textScale, reserv
 
   const layout = createLabelLayout(viewport, textScale);
   reservedBounds.forEach(layout.reserveBounds);
+  const riderMarker = riderPoint && transformPoint(camera, riderPoint);
+  if (riderMarker) layout.reserveMarker(riderMarker, RIDER_RADIUS);
   const stopLabels = hasNames ? addStopLabels(layout, stops, stopRadius) : [];
   const labels = [...stopLabels, ...addLineLabels(layout, paths)];
-  return { paths, stops, labels, stopRadius, lineWidth: hasNames ? 4 : 2 };
+  return { paths, stops, labels, riderPoint: riderMarker, stopRadius, lineWidth: hasNames ? 4 : 2 };
 }
 
 /** Returns the stop whose label contains `point`, or else the nearest one within the tap radius, or null. */

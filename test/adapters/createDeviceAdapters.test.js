@@ -9,6 +9,7 @@ jest.mock("@react-native-async-storage/async-storage", () =>
 jest.mock("@react-native-community/netinfo", () =>
   jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock.js"),
 );
+jest.mock("expo-notifications", () => ({ setNotificationHandler() {} }));
 jest.mock("react-native-maps", () => ({}));
 jest.mock("react-native-webview", () => ({ WebView: () => null }));
 

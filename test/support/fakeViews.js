@@ -1,7 +1,8 @@
 // Fakes of the native-only views. Each renders an empty View that carries its props, so `fireEvent` reaches them.
 import { fireEvent, screen } from "@testing-library/react-native";
-import { useImperativeHandle, useState } from "react";
+import { useEffect, useImperativeHandle, useState } from "react";
 import { View } from "react-native";
+import { createFakeRendererPage } from "./fakeRendererPage.js";
 
 const PICKER_TEST_ID = "fake-date-time-picker";
 const WEB_VIEW_TEST_ID = "fake-web-view";
@@ -26,7 +27,22 @@ function FakeWebView({ ref, ...props }) {
   return <View {...props} mockMethods={mockMethods} testID={WEB_VIEW_TEST_ID} />;
 }
 
-export const FAKE_VIEWS = { DateTimePicker: FakeDateTimePicker, StreetMap: null, WebView: FakeWebView };
+/** Returns a MapRenderer view over `createFakeRendererPage`, which receives `methods`. */
+export function createFakeMapRendererView(methods) {
+  return function FakeMapRenderer({ ref, onMessage }) {
+    const [page] = useState(() => createFakeRendererPage(onMessage, methods));
+    useImperativeHandle(ref, () => page, [page]);
+    useEffect(() => page.loadPage(), [page]);
+    return null;
+  };
+}
+
+export const FAKE_VIEWS = {
+  DateTimePicker: FakeDateTimePicker,
+  MapRenderer: createFakeMapRendererView(),
+  StreetMap: null,
+  WebView: FakeWebView,
+};
 
 /** Returns the open picker's element, or null if none is open. */
 export function queryPicker() {

@@ -4,6 +4,8 @@ import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
 const DEFAULT_LAYOUT = { x: 0, y: 0, width: 390, height: 400 };
+// The library's defaults start a pinch at scale 2 and a pan at 100 points.
+const START_VALUES = { scale: 1, translationX: 0 };
 
 /**
  * Sends a layout event to every mounted view that listens for one. Jest has no layout engine, and a bottom sheet
@@ -19,7 +21,7 @@ async function performGesture(gesture, values) {
   await act(async () => {
     fireGestureHandler(gesture, [
       { state: State.BEGAN },
-      { state: State.ACTIVE },
+      { state: State.ACTIVE, ...START_VALUES },
       { state: State.ACTIVE, ...values },
       { state: State.END, ...values },
     ]);

@@ -1,0 +1,6 @@
+/** The Downloaded maps manager. */
+import { DownloadedMaps } from "../../src/components/maps/DownloadedMaps.js";
+
+export default function DownloadedMapsScreen() {
+  return <DownloadedMaps />;
+}

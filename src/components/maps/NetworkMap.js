@@ -1,0 +1,56 @@
+/** The map of the current mode's network, with its loading, empty and error states. */
+import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useNetworkQuery } from "../../hooks/useMapGeometry.js";
+import { useMode } from "../../hooks/useMode.js";
+import { useViewport } from "../../hooks/useViewport.js";
+import { COLORS } from "../../theme/colors.js";
+import { MAP_COLORS } from "../../theme/mapColors.js";
+import { EmptyState, ErrorState } from "../EmptyState.js";
+import { ScreenScroll } from "../Screen.js";
+import { InteractiveNetwork } from "./InteractiveNetwork.js";
+
+function NetworkContent({ viewport }) {
+  const { t } = useLocale();
+  const mode = useMode();
+  const { data: network, error, refetch } = useNetworkQuery(mode);
+  if (error) {
+    return (
+      <ScreenScroll>
+        <ErrorState title={t("maps.networkFailed")} error={error} onRetry={refetch} />
+      </ScreenScroll>
+    );
+  }
+  if (!network || !viewport) {
+    return (
+      <ActivityIndicator
+        size="large"
+        color={COLORS.primary}
+        aria-label={t("common.loading")}
+        style={styles.spinner}
+      />
+    );
+  }
+  if (network.lines.length === 0) {
+    return (
+      <ScreenScroll>
+        <EmptyState icon="map" title={t("maps.noLinesTitle")} message={t("maps.noLines")} />
+      </ScreenScroll>
+    );
+  }
+  return <InteractiveNetwork key={network.key} network={network} mode={mode} viewport={viewport} />;
+}
+
+export function NetworkMap() {
+  const [viewport, handleLayout] = useViewport();
+  return (
+    <View style={styles.frame} onLayout={handleLayout} testID="network-map">
+      <NetworkContent viewport={viewport} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: MAP_COLORS.background },
+  spinner: { flex: 1 },
+});

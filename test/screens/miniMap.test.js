@@ -1,0 +1,30 @@
+// Tests which renderer the map of Stop detail uses.
+import { screen } from "@testing-library/react-native";
+import { View } from "react-native";
+import { setOnline } from "../support/screenActions.js";
+import { buildTrips, renderStop } from "../support/stopScreen.js";
+
+const feed = { trips: buildTrips(["08:00"]) };
+
+function FakeStreetMap(props) {
+  return <View {...props} testID="street-map" />;
+}
+
+test("without a street map, the pin is drawn over the network", async () => {
+  await renderStop({ feed, adapters: { views: { StreetMap: null } } });
+
+  expect(screen.getByTestId("map-pin")).toBeOnTheScreen();
+  expect(await screen.findByTestId("map-background")).toBeOnTheScreen();
+});
+
+test("the street map shows the pin only while the device is online", async () => {
+  const { adapters } = await renderStop({ feed, adapters: { views: { StreetMap: FakeStreetMap } } });
+  expect(screen.getByTestId("street-map").props.pins).toMatchObject([
+    { position: { lat: 21.3, lon: -157.85 } },
+  ]);
+
+  await setOnline(adapters, false);
+
+  expect(screen.queryByTestId("street-map")).toBeNull();
+  expect(screen.getByTestId("map-pin")).toBeOnTheScreen();
+});
