@@ -29,6 +29,15 @@ export function formatShortWeekday(t, day) {
   return t(`formats.shortWeekdays.${getWeekdayIndex(day)}`);
 }
 
+/** A time of `serviceDay`. After midnight it has its weekday, "12:42 AM Mon", so it cannot pass for another night's. */
+export function formatServiceTime(t, timezone, at, serviceDay) {
+  const time = formatTime(t, timezone, at);
+  const day = getLocalDay(timezone, at);
+  return day === serviceDay
+    ? time
+    : t("formats.timeWithWeekday", { time, weekday: formatShortWeekday(t, day) });
+}
+
 function getDateParts(t, day) {
   const date = new Date(day * MS_PER_DAY);
   return {

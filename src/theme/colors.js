@@ -42,3 +42,6 @@ export const ACCENTS = {
   fuchsia: "#A21CAF",
   slate: "#475569",
 };
+
+/** The colors of lines that have none in the feed. Neighbors differ in hue. */
+export const LINE_PALETTE = [...Object.values(ACCENTS), "#C2410C", "#1E3A8A", "#9F1239"];

@@ -1,10 +1,9 @@
 /** The colors of a line's badge and path. */
 import CRC32 from "crc-32";
 import { memoizeByObject } from "../utils/collections.js";
-import { ACCENTS, COLORS } from "./colors.js";
+import { COLORS, LINE_PALETTE } from "./colors.js";
 
 const MIN_CONTRAST_RATIO = 4.5;
-const PALETTE = Object.values(ACCENTS);
 
 function getRelativeLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5].map((offset) => {
@@ -20,12 +19,18 @@ export function getContrastRatio(firstColor, secondColor) {
   return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
 }
 
+/** Lines with neighboring numbers tend to share streets, so a number indexes the palette directly. */
+function selectPaletteColor(lineName) {
+  const lineNumber = /^\d{1,9}/.exec(lineName)?.[0];
+  return LINE_PALETTE[Number(lineNumber ?? CRC32.str(lineName) >>> 0) % LINE_PALETTE.length];
+}
+
 /**
  * Returns `{ color, textColor }` for a line. A line without a color takes one from the palette by its name, which
  * outlives its id across feeds. White or black reaches the minimum contrast on every color.
  */
 export const getLineColors = memoizeByObject((line) => {
-  const color = line.color || PALETTE[(CRC32.str(line.shortName || line.longName) >>> 0) % PALETTE.length];
+  const color = line.color || selectPaletteColor(line.shortName || line.longName);
   const textColor = [line.textColor, COLORS.onPrimary, COLORS.black].find(
     (candidate) => candidate && getContrastRatio(color, candidate) >= MIN_CONTRAST_RATIO,
   );

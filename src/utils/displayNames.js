@@ -22,8 +22,8 @@ function capitalizeText(text) {
 }
 
 function formatWord(word, offset) {
+  if (ORDINAL.test(word) || (offset > 0 && MINOR_WORDS.has(word.toUpperCase()))) return word.toLowerCase();
   if (LOWERCASE_LETTER.test(word) || INITIALISMS.has(word)) return word;
-  if (ORDINAL.test(word) || (offset > 0 && MINOR_WORDS.has(word))) return word.toLowerCase();
   if (/\d/.test(word) || /\p{Lo}/u.test(word)) return word;
   return word
     .toLowerCase()

@@ -1,5 +1,11 @@
 import { describeDeparture, formatDepartureStatus } from "../../src/i18n/departureFormats.js";
-import { formatCountdown, formatDuration, formatServiceDay, formatTime } from "../../src/i18n/timeFormats.js";
+import {
+  formatCountdown,
+  formatDuration,
+  formatServiceDay,
+  formatServiceTime,
+  formatTime,
+} from "../../src/i18n/timeFormats.js";
 import { getTranslator } from "../../src/i18n/translator.js";
 import { formatDistance, formatError } from "../../src/i18n/valueFormats.js";
 import { AppError } from "../../src/utils/AppError.js";
@@ -94,3 +100,9 @@ test.each([new TypeError("x is undefined"), new AppError("UNKNOWN_CODE", "techni
     expect(formatError(t, error)).toBe("Something went wrong. Try again.");
   },
 );
+
+test("a service day's time after midnight has its weekday", () => {
+  expect(formatServiceTime(t, TIMEZONE, parseLocalTime("00:42"), parseDay("2027-01-10"))).toBe(
+    "12:42 AM Mon",
+  );
+});

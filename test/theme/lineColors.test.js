@@ -39,3 +39,12 @@ test("a line keeps its palette color when its id changes", () => {
     getLineColors({ id: "2", shortName: "40", color: "" }),
   );
 });
+
+test("lines 1 to 14 all have different colors", () => {
+  const colors = Array.from(
+    { length: 14 },
+    (_value, index) => getLineColors({ shortName: `${index + 1}`, color: "" }).color,
+  );
+
+  expect(new Set(colors).size).toBe(14);
+});

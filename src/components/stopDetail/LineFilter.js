@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { describeSpan } from "../../i18n/departureFormats.js";
-import { formatServiceDay, formatTime } from "../../i18n/timeFormats.js";
+import { formatServiceDay, formatServiceTime } from "../../i18n/timeFormats.js";
 import { formatList } from "../../i18n/valueFormats.js";
 import { COLORS } from "../../theme/colors.js";
 import { RADIUS, SPACING } from "../../theme/layout.js";
@@ -26,13 +26,14 @@ function FilterOption({ isSelected, ...touchableProps }) {
 function LineOption({ line, span, viewedDay, ...optionProps }) {
   const { t } = useLocale();
   const { timezone } = useSchedule().feed;
+  const formatSpanTime = (at) => formatServiceTime(t, timezone, at, span.serviceDay);
   const night =
     span && span.serviceDay < viewedDay && formatServiceDay(t, span.serviceDay, { localDay: viewedDay });
   const textRows = span
     ? [
         night,
-        t("stopDetail.firstTime", { time: formatTime(t, timezone, span.firstAt) }),
-        t("stopDetail.lastTime", { time: formatTime(t, timezone, span.lastAt) }),
+        t("stopDetail.firstTime", { time: formatSpanTime(span.firstAt) }),
+        t("stopDetail.lastTime", { time: formatSpanTime(span.lastAt) }),
       ]
     : [t("stopDetail.noService")];
   const label = formatList(t, [
