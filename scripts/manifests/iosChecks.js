@@ -1,0 +1,53 @@
+/** The purpose strings, entitlements and alarm sound that the generated iOS project must have. */
+import { readdir, readFile } from "node:fs/promises";
+import configPlugins from "expo/config-plugins.js";
+import { SOUND_FILE_NAME } from "./sourceConstants.js";
+
+const { Entitlements, Paths } = configPlugins.IOSConfig;
+
+const EXPECTED_PURPOSE_KEYS = [
+  "NSLocationWhenInUseUsageDescription",
+  // The app never requests motion data, but expo-location links CoreMotion, and App Store Connect rejects such a
+  // binary without this key: https://github.com/expo/expo/issues/49319
+  "NSMotionUsageDescription",
+];
+const EXPECTED_ENTITLEMENTS = ["com.apple.developer.usernotifications.time-sensitive"];
+
+/** Returns each key of an XML property list, with its `text` if the value is a string. */
+async function readPlistEntries(filePath) {
+  const matches = (await readFile(filePath, "utf8")).matchAll(
+    /<key>(.+?)<\/key>\s*(?:<string>(.*?)<\/string>)?/g,
+  );
+  return [...matches].map(([, key, text = ""]) => ({ key, text }));
+}
+
+function listKeys(entries) {
+  return entries.map(({ key }) => key);
+}
+
+/** Returns checks like those of `listAndroidChecks`. */
+export async function listIosChecks(projectDirectory) {
+  const infoEntries = await readPlistEntries(Paths.getInfoPlistPath(projectDirectory));
+  const entitlementEntries = await readPlistEntries(Entitlements.getEntitlementsPath(projectDirectory));
+  const purposeEntries = infoEntries.filter(({ key }) => key.includes("UsageDescription"));
+  const resourceNames = await readdir(Paths.getSourceRoot(projectDirectory));
+  return [
+    { title: "iOS purpose strings", actual: listKeys(purposeEntries), expected: EXPECTED_PURPOSE_KEYS },
+    {
+      title: "No iOS purpose string has a library's default text",
+      actual: listKeys(purposeEntries.filter(({ text }) => text.includes("$(PRODUCT_NAME)"))),
+      expected: [],
+    },
+    {
+      title: "No iOS background mode",
+      actual: listKeys(infoEntries).filter((key) => key === "UIBackgroundModes"),
+      expected: [],
+    },
+    { title: "iOS entitlements", actual: listKeys(entitlementEntries), expected: EXPECTED_ENTITLEMENTS },
+    {
+      title: "iOS alarm sound",
+      actual: resourceNames.filter((name) => name.endsWith(".wav")),
+      expected: [SOUND_FILE_NAME],
+    },
+  ];
+}
