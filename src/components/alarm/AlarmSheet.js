@@ -1,7 +1,7 @@
 /** The bottom sheet that sets an arrival alarm. It is open while mounted, as the last child of a `Screen`. */
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
-import { useCallback, useRef } from "react";
+import { useCallback, useRef, useState } from "react";
 import { BackHandler, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useAdapters } from "../../hooks/useAppContext.js";
@@ -36,7 +36,12 @@ export function AlarmSheet({ targets, initialIndex = 0, onClose }) {
   const { platform } = useAdapters().application;
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);
-  const closeSheet = useCallback(() => sheetRef.current?.forceClose(), []);
+  const [hasOpened, setHasOpened] = useState(false);
+  // The library ignores forceClose until it has measured the content.
+  const closeSheet = useCallback(
+    () => (hasOpened ? sheetRef.current?.forceClose() : onClose()),
+    [hasOpened, onClose],
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -62,6 +67,7 @@ export function AlarmSheet({ targets, initialIndex = 0, onClose }) {
         backdropComponent={SheetBackdrop}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
+        onChange={() => setHasOpened(true)}
         onClose={onClose}
       >
         <BottomSheetScrollView contentContainerStyle={{ paddingBottom: insets.bottom }}>
