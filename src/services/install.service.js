@@ -1,95 +1,54 @@
-/** Installs a transit system: downloads its feed, builds a schedule file and commits its record. */
-import { v4 as createUuid } from "uuid";
-import { DOWNLOAD_DIRECTORY, SCHEDULE_DIRECTORY } from "../config/directories.js";
-import { IMPORT_LIMITS } from "../config/importLimits.js";
-import { findInstalledSystem, putInstalledSystem } from "../store/systems.store.js";
-import { throwIfCancelled } from "../utils/cancellation.js";
-import { downloadFile } from "./download.service.js";
-import { readFeedFile } from "./feedFile.service.js";
-import { discardPath } from "./files.service.js";
-import {
-  deleteScheduleFile,
-  getSchedulePath,
-  readScheduleFile,
-  writeScheduleFile,
-} from "./scheduleFile.service.js";
-import { toStorageError } from "./storageErrors.js";
-
-const DOWNLOAD_END_PERCENT = 30;
-const IMPORT_END_PERCENT = 98;
-
-/** Returns a function that passes each new highest whole percentage to `onProgress`. */
-function createPercentReporter(onProgress) {
-  let highestPercent = -1;
-  return (percent) => {
-    if (Math.floor(percent) <= highestPercent) return;
-    highestPercent = Math.floor(percent);
-    onProgress?.(highestPercent);
-  };
-}
-
-async function fetchFeed(context, url, { signal, reportPercent }) {
-  const path = `${DOWNLOAD_DIRECTORY}/${createUuid()}.zip`;
-  await context.adapters.fileSystem.createDirectory(DOWNLOAD_DIRECTORY);
-  await downloadFile(context, {
-    url,
-    path,
-    maxBytes: IMPORT_LIMITS.maxZipBytes,
-    signal,
-    onProgress: (fraction) => reportPercent(fraction * DOWNLOAD_END_PERCENT),
-  });
-  try {
-    return await readFeedFile(context, path, {
-      signal,
-      onProgress: (fraction) =>
-        reportPercent(DOWNLOAD_END_PERCENT + fraction * (IMPORT_END_PERCENT - DOWNLOAD_END_PERCENT)),
-    });
-  } finally {
-    await discardPath(context, path);
-  }
-}
-
-/** Writes `feed` to `fileName`, validates the file by reading it back and returns its record. */
-async function storeFeed(context, feed, fileName) {
-  const { clock, fileSystem } = context.adapters;
-  const path = getSchedulePath(fileName);
-  await fileSystem.createDirectory(SCHEDULE_DIRECTORY);
-  await writeScheduleFile(context, path, feed);
-  const schedule = await readScheduleFile(context, path);
-  return {
-    fileName,
-    byteCount: await fileSystem.getFileSize(path),
-    feedVersion: schedule.feed.version,
-    contentHash: schedule.feed.contentHash,
-    installedAt: clock.getNow(),
-  };
-}
-
-/** One storage write makes `record` current. The file that it replaces is deleted only afterwards. */
-async function commitSchedule(context, systemId, record) {
-  let replacedRecord;
-  await context.stores.systems.update((state) => {
-    replacedRecord = findInstalledSystem(state, systemId)?.current;
-    return { ...putInstalledSystem(state, { systemId, current: record }), activeSystemId: systemId };
-  });
-  if (replacedRecord) await deleteScheduleFile(context, getSchedulePath(replacedRecord.fileName));
-}
-
 /**
- * Installs `system` and makes it active. `onProgress` receives whole percentages that only rise. A failure or a
- * cancellation leaves no file and changes no record.
+ * Installs a system from the catalog, a URL or a picked file, and makes it active. An install always builds a new
+ * schedule file, so it also repairs one. `options` has the optional `signal` and `onProgress(percent)`. A failure or
+ * a cancellation leaves no file and changes no record.
  */
-export async function installSystem(context, system, { signal, onProgress } = {}) {
-  const reportPercent = createPercentReporter(onProgress);
-  const fileName = `${createUuid()}.db`;
+import { putAddedSystem } from "../store/systems.store.js";
+import { describeAddedSystem, getAgencySystemId, getUrlSystemId } from "./addedSystems.js";
+import { runWithFeedArchive } from "./feedArchive.service.js";
+import { fetchValidators } from "./feedValidators.service.js";
+import { storeFeed } from "./scheduleSwap.service.js";
+import { runSystemOperation } from "./systemOperations.js";
+
+/** A picked file has no system id until it has been read. */
+const PICKED_FILE_OPERATION_ID = "picked-file";
+
+function installFeed(context, source, operation) {
+  return runWithFeedArchive(context, source, operation, async ({ validators, readFeed }) => {
+    const feed = await readFeed();
+    const id = source.systemId ?? getAgencySystemId(feed.schedule);
+
+    function getOtherChanges(state, { byteCount }) {
+      if (context.adapters.catalog.some((system) => system.id === id)) return { activeSystemId: id };
+      const system = describeAddedSystem({ id, schedule: feed.schedule, source, byteCount });
+      return { ...putAddedSystem(state, system), activeSystemId: id };
+    }
+
+    return storeFeed(context, { systemId: id, feed, validators, signal: operation.signal, getOtherChanges });
+  });
+}
+
+export function installSystem(context, { id: systemId, feedUrl: url }, options = {}) {
+  return runSystemOperation(context, systemId, options, async (operation) => {
+    const validators = await fetchValidators(context, url, operation.signal);
+    return installFeed(context, { systemId, url, validators }, operation);
+  });
+}
+
+/** The URL of a catalog system installs that system. */
+export function installFromUrl(context, feedUrl, options) {
+  const catalogSystem = context.adapters.catalog.find((system) => system.feedUrl === feedUrl);
+  return installSystem(context, catalogSystem ?? { id: getUrlSystemId(feedUrl), feedUrl }, options);
+}
+
+/** `pickedFile` is a result of `documentPicker.pickZipFile`. Its copy in the cache is deleted in every case. */
+export async function installFromFile(context, pickedFile, options = {}) {
   try {
-    const feed = await fetchFeed(context, system.feedUrl, { signal, reportPercent });
-    const record = await storeFeed(context, feed, fileName);
-    throwIfCancelled(signal);
-    await commitSchedule(context, system.id, record);
-  } catch (error) {
-    await deleteScheduleFile(context, getSchedulePath(fileName));
-    throw toStorageError(error);
+    return await runSystemOperation(context, PICKED_FILE_OPERATION_ID, options, (operation) =>
+      installFeed(context, { pickedFile }, operation),
+    );
+  } finally {
+    // The operating system empties the cache eventually.
+    await context.adapters.documentPicker.deleteCopy(pickedFile.uri).catch(() => {});
   }
-  reportPercent(100);
 }

@@ -1,0 +1,156 @@
+/** Makes an imported feed a system's current or pending schedule, and activates a pending one on its day. */
+import polyline from "@mapbox/polyline";
+import { v4 as createUuid } from "uuid";
+import { SCHEDULE_DIRECTORY } from "../config/directories.js";
+import { carryOverServiceDays } from "../schedule/carryOver.js";
+import { getActivationDay } from "../schedule/feedValidity.js";
+import { listServiceDays } from "../schedule/serviceDays.js";
+import { findInstalledSystem, listScheduleFileNames, putInstalledSystem } from "../store/systems.store.js";
+import { throwIfCancelled } from "../utils/cancellation.js";
+import { getInstant, getLocalDay } from "../utils/timeZones.js";
+import {
+  deleteScheduleFile,
+  getSchedulePath,
+  readScheduleFile,
+  readScheduleShapes,
+  writeScheduleFile,
+} from "./scheduleFile.service.js";
+
+const MAX_RECORDED_AGENCY_COUNT = 50;
+
+/** Saves `getChanges(state)` in one storage write, and only then deletes the files that no record names any more. */
+export async function commitSystems(context, getChanges) {
+  const { systems } = context.stores;
+  let oldFileNames;
+  await systems.update((state) => {
+    oldFileNames = listScheduleFileNames(state);
+    return getChanges(state);
+  });
+  const fileNames = listScheduleFileNames(systems.getState());
+  for (const fileName of oldFileNames) {
+    if (!fileNames.includes(fileName)) await deleteScheduleFile(context, getSchedulePath(fileName));
+  }
+}
+
+/** Returns the schedule of `record`, or null when its file is missing or corrupt. */
+export function readRecordedSchedule(context, record) {
+  return readScheduleFile(context, getSchedulePath(record.fileName)).catch(() => null);
+}
+
+/** Returns the fields of an installed system after a check that gave a result. */
+export function createCheckFields(context, hasUpdate) {
+  const nowAt = context.adapters.clock.getNow();
+  return { hasUpdate, lastCheckAt: nowAt, lastAttemptAt: nowAt };
+}
+
+/** Returns `feed` plus the service days of the old schedule that are still running when it is replaced. */
+async function addRunningServiceDays(context, feed, { oldRecord, oldSchedule, activationDay }) {
+  const { timezone, firstServiceDay } = feed.schedule.feed;
+  const swapAt = Math.max(
+    context.adapters.clock.getNow(),
+    getInstant(timezone, { day: activationDay, hour: 0 }),
+  );
+  const serviceDays = listServiceDays(oldSchedule, swapAt, swapAt).filter((day) => day < firstServiceDay);
+  if (serviceDays.length === 0) return feed;
+  const { schedule, oldShapeIndexes } = carryOverServiceDays(feed.schedule, {
+    oldSchedule,
+    serviceDays,
+    shapeCount: feed.shapes.length,
+  });
+  const oldShapes = await readScheduleShapes(
+    context,
+    getSchedulePath(oldRecord.fileName),
+    oldShapeIndexes,
+  ).catch(() => null);
+  // A corrupt old file must not prevent its own replacement.
+  if (!oldShapes) return feed;
+  return {
+    schedule,
+    shapes: feed.shapes.concat(oldShapeIndexes.map((index) => polyline.encode(oldShapes.get(index)))),
+  };
+}
+
+/** Writes `feed` to `path`, validates the file by reading it back and returns its size in bytes. */
+async function writeValidatedFile(context, path, feed) {
+  const { fileSystem } = context.adapters;
+  await fileSystem.createDirectory(SCHEDULE_DIRECTORY);
+  await writeScheduleFile(context, path, feed);
+  await readScheduleFile(context, path);
+  return fileSystem.getFileSize(path);
+}
+
+function describeFeed({ version, contentHash, timezone, agencies, warnings, ...days }) {
+  return {
+    feedVersion: version,
+    contentHash,
+    timezone,
+    firstServiceDay: days.firstServiceDay,
+    lastServiceDay: days.lastServiceDay,
+    validThroughDay: days.validThroughDay,
+    agencyNames: agencies.slice(0, MAX_RECORDED_AGENCY_COUNT).map((agency) => agency.name),
+    warnings: warnings.map(({ code, count }) => ({ code, count })),
+  };
+}
+
+async function swapSchedule(context, { systemId, feed, validators, signal, getOtherChanges }) {
+  const oldRecord = findInstalledSystem(context.stores.systems.getState(), systemId)?.current;
+  const oldSchedule = oldRecord && (await readRecordedSchedule(context, oldRecord));
+  const installedAt = context.adapters.clock.getNow();
+  const currentDay = getLocalDay(feed.schedule.feed.timezone, installedAt);
+  const activationDay = getActivationDay(feed.schedule.feed, oldSchedule ? oldRecord : null, currentDay);
+  const isPending = activationDay > currentDay;
+  const storedFeed = oldSchedule
+    ? await addRunningServiceDays(context, feed, { oldRecord, oldSchedule, activationDay })
+    : feed;
+  const fileName = `${createUuid()}.db`;
+  try {
+    const byteCount = await writeValidatedFile(context, getSchedulePath(fileName), storedFeed);
+    const record = { ...describeFeed(feed.schedule.feed), fileName, byteCount, installedAt, activationDay };
+    const records = isPending ? { pending: record } : { current: record, pending: null };
+    throwIfCancelled(signal);
+    await commitSystems(context, (state) => ({
+      ...putInstalledSystem(state, systemId, {
+        ...records,
+        ...createCheckFields(context, false),
+        validators,
+      }),
+      ...getOtherChanges?.(state, record),
+    }));
+  } catch (error) {
+    await deleteScheduleFile(context, getSchedulePath(fileName));
+    throw error;
+  }
+  return isPending ? "pending" : "updated";
+}
+
+export function isActivationDue({ pending }, nowAt) {
+  return pending !== null && getLocalDay(pending.timezone, nowAt) >= pending.activationDay;
+}
+
+async function promotePendingRecords(context) {
+  const { installedSystems } = context.stores.systems.getState();
+  const nowAt = context.adapters.clock.getNow();
+  for (const { systemId, pending } of installedSystems.filter((system) => isActivationDue(system, nowAt))) {
+    // An unreadable file must not replace a readable one. The next sync downloads it again.
+    const isReadable = (await readRecordedSchedule(context, pending)) !== null;
+    const fields = isReadable ? { current: pending, pending: null } : { hasUpdate: true };
+    await commitSystems(context, (state) => putInstalledSystem(state, systemId, fields));
+  }
+}
+
+/** Makes each pending schedule whose day has come the current one. It needs no connection. */
+export function activatePendingSchedules(context) {
+  return context.swapQueue.runTask(() => promotePendingRecords(context));
+}
+
+/**
+ * Stores `options.feed` for `options.systemId` and returns "updated" or "pending". The optional
+ * `getOtherChanges(state, record)` is saved in the same write. A failure leaves no new file or record.
+ */
+export function storeFeed(context, options) {
+  return context.swapQueue.runTask(async () => {
+    // The new feed must be compared with the schedule that is due today.
+    await promotePendingRecords(context);
+    return swapSchedule(context, options);
+  });
+}
