@@ -4,8 +4,10 @@ import { AppText } from "../src/components/AppText.js";
 import { OfflineNote } from "../src/components/Note.js";
 import { Screen, ScreenScroll } from "../src/components/Screen.js";
 import { SectionHeading } from "../src/components/SectionHeading.js";
+import { AddSystemCard } from "../src/components/systems/AddSystemCard.js";
 import { SystemCard } from "../src/components/systems/SystemCard.js";
 import { useLocale } from "../src/hooks/useLocale.js";
+import { useOpenStopsAfterInstall } from "../src/hooks/useOpenStopsAfterInstall.js";
 import { useSystemInstall } from "../src/hooks/useSystemInstall.js";
 import { useActiveInstalledSystem, useSystems } from "../src/hooks/useSystems.js";
 import { COLORS } from "../src/theme/colors.js";
@@ -14,8 +16,11 @@ export default function SystemsScreen() {
   const { t } = useLocale();
   const systems = useSystems();
   const install = useSystemInstall();
-  // The header stays as it is when the first install completes.
-  const [isFirstRun] = useState(useActiveInstalledSystem() === null);
+  useOpenStopsAfterInstall(install);
+  const hasNoSystem = useActiveInstalledSystem() === null;
+  // Removing the last system returns to the first run, whose header stays when the install completes.
+  const [isFirstRun, setIsFirstRun] = useState(hasNoSystem);
+  if (hasNoSystem && !isFirstRun) setIsFirstRun(true);
   return (
     <Screen
       kind={isFirstRun ? "root" : "detail"}
@@ -28,6 +33,8 @@ export default function SystemsScreen() {
         {systems.map((system) => (
           <SystemCard key={system.id} system={system} install={install} />
         ))}
+        <SectionHeading title={t("systems.addTitle")} />
+        <AddSystemCard install={install} />
       </ScreenScroll>
     </Screen>
   );

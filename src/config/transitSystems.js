@@ -1,8 +1,8 @@
 /** The catalog of transit systems, in the order of the system picker. */
 
-const HONOLULU_DATABASE_BYTES = 4_000_000;
+const HONOLULU_DATABASE_BYTES = 5_100_000;
 /** Measured for Hele-On. It is the estimate for the other neighbor-island systems too. */
-const NEIGHBOR_ISLAND_DATABASE_BYTES = 400_000;
+const NEIGHBOR_ISLAND_DATABASE_BYTES = 320_000;
 
 function createNeighborIslandSystem({ id, name, region, feedOrigin, websiteUrl }) {
   return {

@@ -1,23 +1,22 @@
-/** Installing a system from the picker. */
-import { router } from "expo-router";
-import { useEffect } from "react";
-import { installSystem } from "../services/install.service.js";
+/** Installing a system, or installing it again. */
+import { installFromFile, installFromUrl, installSystem } from "../services/install.service.js";
 import { useAppContext } from "./useAppContext.js";
 import { useProgressTask } from "./useProgressTask.js";
 
-/** How long the full progress bar stays visible. */
-const COMPLETION_DELAY_MS = 500;
+async function runInstall(context, { id, feedUrl }, options) {
+  if (feedUrl)
+    return id ? installSystem(context, { id, feedUrl }, options) : installFromUrl(context, feedUrl, options);
+  const pickedFile = await context.adapters.documentPicker.pickZipFile();
+  return pickedFile && installFromFile(context, pickedFile, options);
+}
 
-/** Returns a progress task whose input is a catalog entry. On success it opens the Stops tab. */
+/**
+ * Returns a progress task whose input is a system, or `{ feedUrl }` for a new one. With an empty `feedUrl` the rider
+ * picks a file; closing the picker is neither a success nor an error.
+ */
 export function useSystemInstall() {
   const context = useAppContext();
-  const task = useProgressTask((system, options) => installSystem(context, system, options));
-
-  useEffect(() => {
-    if (!task.isSuccess) return undefined;
-    const timer = setTimeout(() => router.dismissTo("/stops"), COMPLETION_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [task.isSuccess]);
-
-  return task;
+  const task = useProgressTask((input, options) => runInstall(context, input, options));
+  const isSuccess = task.isSuccess && task.result !== null;
+  return { ...task, isSuccess, isBusy: task.isRunning || isSuccess };
 }

@@ -1,5 +1,26 @@
-/** Warns that the schedule ends soon or has ended. */
+/** Warns that the schedule ends soon, has ended or has not started. */
+import { router } from "expo-router";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useValidityWarning } from "../../hooks/useValidityWarning.js";
+import { TONES } from "../../theme/colors.js";
+import { Icon } from "../Icon.js";
+import { Note } from "../Note.js";
+import { Touchable } from "../Touchable.js";
+
+function openMoreTab() {
+  if (router.canDismiss()) router.dismissTo("/more");
+  else router.navigate("/more");
+}
 
 export function ExpiryNote() {
-  return null;
+  const { t } = useLocale();
+  const warning = useValidityWarning();
+  if (!warning) return null;
+  return (
+    <Touchable aria-label={warning.message} accessibilityHint={t("sync.openHint")} onPress={openMoreTab}>
+      <Note {...warning}>
+        <Icon name="chevron-forward" size={18} color={TONES[warning.tone].text} />
+      </Note>
+    </Touchable>
+  );
 }

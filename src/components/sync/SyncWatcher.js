@@ -1,5 +1,13 @@
-/** Checks for a new schedule and switches to a pending one. */
+/** Checks for a new schedule, switches to a pending one and frees a replaced one. */
+import {
+  useDailyCheck,
+  usePendingActivation,
+  useScheduleCacheEviction,
+} from "../../hooks/useScheduleMaintenance.js";
 
 export function SyncWatcher() {
+  useDailyCheck();
+  usePendingActivation();
+  useScheduleCacheEviction();
   return null;
 }

@@ -1,0 +1,17 @@
+/** Settings. */
+import { AlarmSettings } from "../src/components/alarm/AlarmSettings.js";
+import { Screen, ScreenScroll } from "../src/components/Screen.js";
+import { WalkingSpeedSetting } from "../src/components/settings/WalkingSpeedSetting.js";
+import { useLocale } from "../src/hooks/useLocale.js";
+
+export default function SettingsScreen() {
+  const { t } = useLocale();
+  return (
+    <Screen title={t("settings.title")}>
+      <ScreenScroll>
+        <WalkingSpeedSetting />
+        <AlarmSettings />
+      </ScreenScroll>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+/** Sync Database. The More tab stays mounted, so a sync continues while the rider uses other screens. */
+import { StyleSheet } from "react-native";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useSync } from "../../hooks/useSync.js";
+import { useValidityWarning } from "../../hooks/useValidityWarning.js";
+import { formatFullDate } from "../../i18n/timeFormats.js";
+import { Card } from "../Card.js";
+import { IconSquare } from "../IconSquare.js";
+import { ListRow } from "../ListRow.js";
+import { Note } from "../Note.js";
+import { FileUpdateControls } from "./FileUpdateControls.js";
+import { ImportWarnings } from "./ImportWarnings.js";
+import { ScheduleFacts } from "./ScheduleFacts.js";
+import { SyncControls } from "./SyncControls.js";
+
+export function SyncCard({ system, installedSystem }) {
+  const { t } = useLocale();
+  const sync = useSync();
+  const validityWarning = useValidityWarning();
+  const { current, pending, hasUpdate } = installedSystem;
+  return (
+    <Card>
+      <ListRow
+        leading={<IconSquare icon="sync" />}
+        title={t("sync.title")}
+        subtitle={system.name}
+        style={styles.header}
+      />
+      <ScheduleFacts system={system} installedSystem={installedSystem} />
+      {validityWarning && !pending && <Note {...validityWarning} />}
+      {pending && (
+        <Note
+          icon="calendar-outline"
+          message={t("sync.results.pending", { date: formatFullDate(t, pending.firstServiceDay) })}
+        />
+      )}
+      {system.feedUrl ? (
+        <SyncControls system={system} hasUpdate={hasUpdate} sync={sync} />
+      ) : (
+        <FileUpdateControls key={system.id} system={system} />
+      )}
+      <ImportWarnings warnings={current.warnings} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { padding: 0 },
+});
