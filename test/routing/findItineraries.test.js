@@ -178,6 +178,15 @@ describe("the Pareto set", () => {
     ]);
   });
 
+  test("keeps a transfer that precedes a later direct trip", async () => {
+    const schedule = await buildTripSchedule("A 08:00, B 08:10", "B 08:20, Z 08:30", "A 09:00, Z 09:10");
+
+    expect(findTriples(schedule)).toEqual([
+      ["08:00", "08:30", 1],
+      ["09:00", "09:10", 0],
+    ]);
+  });
+
   test("returns one itinerary for equal triples", async () => {
     const schedule = await buildTripSchedule("A 08:00, Z 08:30", "A 08:00, B 08:10, Z 08:30");
 
