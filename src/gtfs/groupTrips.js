@@ -93,7 +93,7 @@ export async function groupTrips(context, { tripsById, stopsById }) {
   }
 
   const progressPerTrip = GROUPING_PROGRESS_SHARE / tripsById.size;
-  await task.visitValues([...tripsById.values()], (trip) => {
+  await task.visitValues(tripsById.values(), (trip) => {
     task.addProgress(progressPerTrip);
     const stopCount = rows.loadGroup(trip.rowIndex);
     const hasStopTimes = stopCount > 0 || trip.hasSkippedStopTime;

@@ -40,10 +40,11 @@ export function createImportTask({ signal, onProgress }) {
     throwIfAborted();
   }
 
-  /** Calls the synchronous `visitValue(value, index)` for each element of `values`. */
+  /** Calls the synchronous `visitValue(value, index)` for each element of the iterable `values`. */
   async function visitValues(values, visitValue) {
-    for (let index = 0; index < values.length; index++) {
-      visitValue(values[index], index);
+    let index = 0;
+    for (const value of values) {
+      visitValue(value, index++);
       if (isSliceExpired()) await yieldIfDue();
     }
   }

@@ -51,15 +51,15 @@ function encodePoints([lats, lons], pointCount) {
 
 async function listShapeIds(task, trips) {
   const shapeIds = new Set();
-  await task.visitValues(trips, (trip) => shapeIds.add(trip.shapeId));
-  shapeIds.delete("");
+  await task.visitValues(trips, (trip) => {
+    if (trip.service && trip.shapeId !== "") shapeIds.add(trip.shapeId);
+  });
   return task.sortValues([...shapeIds], compareText);
 }
 
 /** Returns a Map from id to encoded polyline for the shapes of running trips that have two or more points. */
 export async function readPolylines(context, tripsById) {
-  const runningTrips = [...tripsById.values()].filter((trip) => trip.service);
-  const shapeIds = await listShapeIds(context.task, runningTrips);
+  const shapeIds = await listShapeIds(context.task, tripsById.values());
   const points = await readPoints(context, shapeIds);
   const polylinesById = new Map();
   await context.task.visitValues(shapeIds, (shapeId, groupIndex) => {

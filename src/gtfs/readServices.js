@@ -69,7 +69,7 @@ export async function readServices(context) {
   });
 
   const services = new Map();
-  await context.task.visitValues([...definitions.values()], ({ id, weeklyRule, exceptions }) => {
+  await context.task.visitValues(definitions.values(), ({ id, weeklyRule, exceptions }) => {
     const calendar = {
       ...(weeklyRule ?? NO_WEEKLY_RULE),
       addedDays: listExceptionDays(exceptions, SERVICE_ADDED),

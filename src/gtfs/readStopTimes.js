@@ -24,8 +24,9 @@ const MAX_CACHED_TIME_LENGTH = 12;
  * by stop_sequence, a trip is usually followed by the same trip as last time. Testing that one first avoids most
  * lookups in a Map that is too large for the CPU cache.
  */
-function createTripLookup(tripsById) {
-  const tripIds = [...tripsById.keys()];
+async function createTripLookup(task, tripsById) {
+  const tripIds = [];
+  await task.visitValues(tripsById.keys(), (tripId) => tripIds.push(tripId));
   const nextIndexes = new Array(tripIds.length).fill(0);
   let previousIndex = 0;
   return function findTripIndex(cell) {
@@ -43,7 +44,7 @@ function createTripLookup(tripsById) {
 /** Returns a Map from id to stop key, without flags, for the stops that have coordinates. */
 async function indexStopKeys(task, stopsById) {
   const stopKeys = new Map();
-  await task.visitValues([...stopsById.values()], (stop) => {
+  await task.visitValues(stopsById.values(), (stop) => {
     if (stop.hasCoordinates) stopKeys.set(stop.id, stop.rowIndex << STOP_FLAG_BIT_COUNT);
   });
   return stopKeys;
@@ -56,7 +57,7 @@ async function indexStopKeys(task, stopsById) {
 export async function readStopTimes(context, { tripsById, stopsById }) {
   const { addWarning } = context.warnings;
   const { noPickup, noDropOff, interpolated } = STOP_FLAGS;
-  const findTripIndex = createTripLookup(tripsById);
+  const findTripIndex = await createTripLookup(context.task, tripsById);
   const stopKeys = await indexStopKeys(context.task, stopsById);
   const rows = createGroupedRows(tripsById.size);
   const { appendRow } = rows;
