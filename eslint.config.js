@@ -12,7 +12,7 @@ const LAYERS = [
   ["theme"],
   ["services"],
   ["store", "i18n"],
-  ["db", "routing", "gtfs", "maps"],
+  ["db", "routing", "gtfs", "maps", "advisories"],
   ["schedule"],
   ["config", "utils"],
 ];

@@ -8,18 +8,21 @@ import { deserializeDatabaseAsync, openDatabaseAsync } from "expo-sqlite";
 const OPEN_OPTIONS = { useNewConnection: true };
 
 /**
- * In a browser, getAllAsync returns each BLOB as a view of memory that the next row overwrites. A result
- * with BLOB columns is therefore selected again, with those columns as hexadecimal text.
+ * In a browser, getAllAsync returns each BLOB as a view of memory that the next row overwrites or detaches.
+ * The columns that are BLOBs in the first row are therefore selected as hexadecimal text.
  */
 async function selectRows(connection, sql, parameters) {
-  const rows = await connection.getAllAsync(sql, parameters);
-  for (const column of Object.keys(rows[0] ?? {})) {
-    const hasBlob = (row) => row[column] instanceof Uint8Array;
-    if (!rows.some(hasBlob)) continue;
-    const hexRows = await connection.getAllAsync(`SELECT hex("${column}") AS hex FROM (${sql})`, parameters);
-    rows.forEach((row, rowIndex) => {
-      if (hasBlob(row)) row[column] = fromHex(hexRows[rowIndex].hex);
-    });
+  const firstRow = await connection.getFirstAsync(sql, parameters);
+  const columns = Object.keys(firstRow ?? {});
+  const blobColumns = columns.filter((column) => firstRow[column] instanceof Uint8Array);
+  if (blobColumns.length === 0) return connection.getAllAsync(sql, parameters);
+
+  const expressions = columns.map((column) =>
+    blobColumns.includes(column) ? `hex("${column}") AS "${column}"` : `"${column}"`,
+  );
+  const rows = await connection.getAllAsync(`SELECT ${expressions.join()} FROM (${sql})`, parameters);
+  for (const row of rows) {
+    for (const column of blobColumns) row[column] = fromHex(row[column]);
   }
   return rows;
 }

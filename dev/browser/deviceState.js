@@ -28,6 +28,8 @@ export function createBrowserLocation() {
     getPosition,
     hasServicesEnabled: async () => true,
     async requestPermission() {
+      const { state } = await navigator.permissions.query({ name: "geolocation" });
+      if (state === "granted") return { isGranted: true, isApproximate: false };
       // A browser prompts for permission only when a position is requested.
       const isGranted = await getPosition().then(
         () => true,
