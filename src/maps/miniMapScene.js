@@ -3,6 +3,7 @@ import { fitCamera, transformPoint } from "./camera.js";
 import { getBounds, getPointDistance } from "./geometry.js";
 import { createLabelLayout } from "./labelLayout.js";
 import {
+  addLandmarkLabels,
   addLineLabels,
   addStopLabels,
   isStreetLevel,
@@ -65,7 +66,14 @@ export function buildMiniMapScene(schedule, content, { network, viewport, textSc
     .filter((pin) => pin.label)
     .sort((left, right) => Number(left.kind === "transfer") - Number(right.kind === "transfer"))
     .flatMap((pin) => layout.addMarkerLabel(pin.label, pin, PIN_RADIUS) ?? []);
-  const nearbyLabels = addStopLabels(layout, nearbyStops, MINOR_STOP_RADIUS)
+  const lineLabels = addLineLabels(layout, paths);
+  // Background labels must not cover a ride.
+  for (const point of paths.flatMap((path) => path.parts.flat()))
+    layout.reserveMarker(point, MINOR_STOP_RADIUS);
+  const nearbyLabels = [
+    ...addStopLabels(layout, nearbyStops, MINOR_STOP_RADIUS),
+    ...(network && !hasNearbyStops ? addLandmarkLabels(layout, network, camera) : []),
+  ]
     .filter(({ text }) => pins.every((pin) => pin.label !== text))
     .slice(0, MAX_NEARBY_LABEL_COUNT)
     .map((label) => ({ ...label, isMuted: true }));
@@ -77,6 +85,6 @@ export function buildMiniMapScene(schedule, content, { network, viewport, textSc
     rideStops: content.ridePaths.flatMap((ridePath) => listRideStops(ridePath, camera)),
     walkParts: content.walks.map(({ from, to }) => [transformPosition(from), transformPosition(to)]),
     pins,
-    labels: [...pinLabels, ...addLineLabels(layout, paths), ...nearbyLabels],
+    labels: [...pinLabels, ...lineLabels, ...nearbyLabels],
   };
 }

@@ -79,7 +79,7 @@ function estimateStopSpacingM(schedule, patterns) {
 }
 
 /** Returns a builder that takes the entries of `listNetworkShapes` one at a time, so that its caller can yield. */
-export function createNetworkBuilder(schedule, { mode, day }) {
+export function createNetworkBuilder(schedule, { mode, day, landmarks = [] }) {
   const lineStates = new Map();
 
   function addShape(pattern, shape) {
@@ -91,7 +91,10 @@ export function createNetworkBuilder(schedule, { mode, day }) {
     state.polylines.push(...extractNewParts(points, state.segmentKeys).map(createPolyline));
   }
 
-  /** Returns `{ lines: [{ line, polylines }], stops: [{ stop, x, y }], stopSpacingM, bounds }`. */
+  /**
+   * Returns `{ lines: [{ line, polylines }], stops: [{ stop, x, y }], landmarks: [{ name, x, y }], stopSpacingM,
+   * bounds }`. Lines are in drawing order, so the one with the most trips is last.
+   */
   function buildNetwork() {
     const { projectPosition } = getProjection(schedule);
     const listedMask = getListedStopMask(schedule, { mode, day });
@@ -102,11 +105,16 @@ export function createNetworkBuilder(schedule, { mode, day }) {
       line: schedule.lines[lineIndex],
       polylines,
     }));
+    const patterns = listPatterns(schedule, { mode, day });
+    const tripCounts = schedule.lines.map(() => 0);
+    for (const { lineIndex, tripCount } of patterns) tripCounts[lineIndex] += tripCount;
+    lines.sort((left, right) => tripCounts[left.line.index] - tripCounts[right.line.index]);
     const coarsePoints = lines.flatMap(({ polylines }) => polylines.flatMap(({ levels }) => levels.at(-1)));
     return {
       lines,
       stops,
-      stopSpacingM: estimateStopSpacingM(schedule, listPatterns(schedule, { mode, day })),
+      landmarks: landmarks.map((landmark) => ({ name: landmark.name, ...projectPosition(landmark) })),
+      stopSpacingM: estimateStopSpacingM(schedule, patterns),
       bounds: getBounds([...stops, ...coarsePoints]),
     };
   }

@@ -10,9 +10,12 @@ const MIN_MARKER_SPACING = 24;
 const MIN_NAME_SPACING = 70;
 /** A network with no more stops than this shows them and their names at every scale. */
 const SMALL_NETWORK_STOP_COUNT = 30;
-const MAX_LINE_LABEL_COUNT = 24;
-const LINE_LABEL_MARGIN = 10;
+/** With more lines than this in view, a label could not show which line it names. */
+const MAX_LABELLED_PATH_COUNT = 85;
+const MAX_LINE_LABEL_COUNT = 18;
+const LINE_LABEL_MARGIN = 12;
 const LINE_LABEL_FRACTIONS = [0.5, 0.3, 0.7, 0.1, 0.9];
+const LANDMARK_LABEL_MARGIN = 18;
 const TAP_RADIUS = 22;
 
 export const RIDER_RADIUS = 10;
@@ -35,6 +38,14 @@ export function addStopLabels(layout, stops, radius) {
     const label = layout.addMarkerLabel(formatName(point.stop.name), point, radius);
     return label ? [{ ...label, stop: point.stop }] : [];
   });
+}
+
+/** Returns labels for the landmarks that fit. They orient the rider on a map that has no coast or streets. */
+export function addLandmarkLabels(layout, network, camera) {
+  return network.landmarks.flatMap(
+    (landmark) =>
+      layout.addCenteredLabel(landmark.name, [transformPoint(camera, landmark)], LANDMARK_LABEL_MARGIN) ?? [],
+  );
 }
 
 /** Returns a label on the longest visible part of each of `paths` that has room for one. */
@@ -72,8 +83,12 @@ export function buildNetworkScene(network, { camera, viewport, textScale, riderP
   reservedBounds.forEach(layout.reserveBounds);
   const riderMarker = riderPoint && transformPoint(camera, riderPoint);
   if (riderMarker) layout.reserveMarker(riderMarker, RIDER_RADIUS);
-  const stopLabels = hasNames ? addStopLabels(layout, stops, stopRadius) : [];
-  const labels = [...stopLabels, ...addLineLabels(layout, paths)];
+  const nameLabels = hasNames
+    ? addStopLabels(layout, stops, stopRadius)
+    : addLandmarkLabels(layout, network, camera);
+  const lineLabels =
+    paths.length > MAX_LABELLED_PATH_COUNT ? [] : addLineLabels(layout, [...paths].reverse());
+  const labels = [...nameLabels, ...lineLabels];
   return { paths, stops, labels, riderPoint: riderMarker, stopRadius, lineWidth: hasNames ? 4 : 2 };
 }
 

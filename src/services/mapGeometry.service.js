@@ -1,4 +1,5 @@
 /** Loads the shapes of an open schedule as map geometry. */
+import { listLandmarks } from "../config/landmarks.js";
 import { createNetworkBuilder, listNetworkShapes } from "../maps/networkGeometry.js";
 import { buildRidePath } from "../maps/ridePath.js";
 import { getSchedulePath, readScheduleShapes } from "./scheduleFile.service.js";
@@ -6,9 +7,9 @@ import { getSchedulePath, readScheduleShapes } from "./scheduleFile.service.js";
 /** Each read returns to the event loop, so a small batch keeps the screen responsive while a network loads. */
 const SHAPES_PER_READ = 6;
 
-export async function loadNetwork(context, { schedule, fileName }, { mode, day }) {
+export async function loadNetwork(context, { systemId, schedule, fileName }, { mode, day }) {
   const entries = listNetworkShapes(schedule, { mode, day });
-  const builder = createNetworkBuilder(schedule, { mode, day });
+  const builder = createNetworkBuilder(schedule, { mode, day, landmarks: listLandmarks(systemId) });
   for (let startIndex = 0; startIndex < entries.length; startIndex += SHAPES_PER_READ) {
     const batch = entries.slice(startIndex, startIndex + SHAPES_PER_READ);
     const shapeIndexes = batch.map((entry) => entry.shapeIndex);

@@ -17,7 +17,7 @@ const zigzagPoints = Array.from({ length: 101 }, (_value, index) => ({
 
 function createStopNetwork(points) {
   const stops = points.map((point, index) => ({ ...point, stop: { name: `Stop number ${index}` } }));
-  return { lines: [], stops, stopSpacingM: 100 };
+  return { lines: [], stops, landmarks: [], stopSpacingM: 100 };
 }
 
 function countDrawnPoints(points, camera) {
