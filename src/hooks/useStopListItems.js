@@ -1,27 +1,70 @@
-/** The rows of the Stops tab. */
+/** The rows of the Stops tab and of the planner's endpoint picker. */
 import { useMemo } from "react";
+import { listLandmarks } from "../config/landmarks.js";
+import { searchLandmarks } from "../schedule/landmarkSearch.js";
 import { listStops, searchStops } from "../schedule/stopSearch.js";
+import { findAccessStop, getLandmarkPosition } from "../services/plannerEndpoints.js";
 import { useRecentStops } from "./useRecentStops.js";
-import { useSchedule } from "./useSchedule.js";
+import { useOpenSchedule } from "./useSchedule.js";
 
-function createStopItems(section, stops) {
-  return stops.map((stop) => ({ type: "stop", key: `${section} ${stop.index}`, stop }));
+/** Returns one item for each stop that `listModeStops(mode)` gives. A stop of both modes takes the first. */
+function createStopItems(section, modes, listModeStops) {
+  const itemsByStop = new Map();
+  for (const mode of modes) {
+    for (const stop of listModeStops(mode)) {
+      if (!itemsByStop.has(stop))
+        itemsByStop.set(stop, { type: "stop", key: `${section} ${stop.index}`, stop, mode });
+    }
+  }
+  return [...itemsByStop.values()];
 }
 
-function createSection(section, stops) {
-  if (stops.length === 0) return [];
-  return [{ type: "heading", key: section, section }].concat(createStopItems(section, stops));
+/** Omits the landmarks that have no stop of `modes` within walking distance. */
+function createLandmarkItems(schedule, landmarks, { modes, day }) {
+  return landmarks.flatMap((landmark) => {
+    const position = getLandmarkPosition(schedule, landmark);
+    for (const mode of modes) {
+      const stop = findAccessStop(schedule, { position, mode, day });
+      if (stop) return [{ type: "landmark", key: `landmark ${landmark.id}`, landmark, stop, mode }];
+    }
+    return [];
+  });
 }
 
-/** Returns the matches of `searchText` or, when it is blank, the recent stops and then all stops. */
-export function useStopListItems({ searchText, mode, day }) {
-  const schedule = useSchedule();
-  const recentStops = useRecentStops({ mode, day });
+function createSection(titleKey, items) {
+  return items.length === 0 ? [] : [{ type: "heading", key: titleKey, titleKey }].concat(items);
+}
+
+function createMatchItems({ systemId, schedule }, { searchText, modes, day }) {
+  const stopItems = createStopItems("match", modes, (mode) =>
+    searchStops(schedule, { searchText, mode, day }),
+  );
+  // With both modes, the few stations go above the many bus stops, but not above an exact code.
+  const getRank = ({ stop, mode }) => (stop.code === searchText.trim() ? 0 : mode === "rail" ? 1 : 2);
+  if (modes.length > 1) stopItems.sort((left, right) => getRank(left) - getRank(right));
+  return createLandmarkItems(schedule, searchLandmarks(systemId, searchText), { modes, day }).concat(
+    stopItems,
+  );
+}
+
+/**
+ * Returns the landmarks and stops that match `searchText` or, when it is blank, the recent stops, the landmarks if
+ * `hasLandmarkSection`, and all stops. `modes` must be memoized.
+ */
+export function useStopListItems({ searchText, modes, day, hasLandmarkSection }) {
+  const openSchedule = useOpenSchedule();
+  const recentBusStops = useRecentStops({ mode: "bus", day });
+  const recentRailStops = useRecentStops({ mode: "rail", day });
   return useMemo(() => {
-    if (searchText.trim() !== "")
-      return createStopItems("match", searchStops(schedule, { searchText, mode, day }));
-    return createSection("recent", recentStops).concat(
-      createSection("all", listStops(schedule, { mode, day })),
+    if (searchText.trim() !== "") return createMatchItems(openSchedule, { searchText, modes, day });
+    const { systemId, schedule } = openSchedule;
+    const recentStopsByMode = { bus: recentBusStops, rail: recentRailStops };
+    const recentItems = createStopItems("recent", modes, (mode) => recentStopsByMode[mode]);
+    const landmarks = hasLandmarkSection ? listLandmarks(systemId) : [];
+    const allItems = createStopItems("all", modes, (mode) => listStops(schedule, { mode, day }));
+    return createSection("stops.recent", recentItems).concat(
+      createSection("planner.landmarks", createLandmarkItems(schedule, landmarks, { modes, day })),
+      createSection("stops.all", allItems),
     );
-  }, [schedule, recentStops, searchText, mode, day]);
+  }, [openSchedule, recentBusStops, recentRailStops, searchText, modes, day, hasLandmarkSection]);
 }

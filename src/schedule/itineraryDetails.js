@@ -28,6 +28,14 @@ export function getApproximateFlags(schedule, itinerary) {
   };
 }
 
+export function hasApproximateRideTime(schedule, itinerary) {
+  return listTransitLegs(itinerary).some(({ tripIndex, fromStopPosition, toStopPosition }) =>
+    [fromStopPosition, toStopPosition].some((stopPosition) =>
+      isApproximateTime(schedule, tripIndex, stopPosition),
+    ),
+  );
+}
+
 /** Returns "departed" once the first vehicle has left, "tooLate" once the first walk had to start, else null. */
 export function getMissedReason(itinerary, nowAt) {
   if (itinerary.departureAt >= nowAt) return null;

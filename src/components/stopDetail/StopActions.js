@@ -1,10 +1,12 @@
 /** The bar at the bottom of Stop detail, within reach of a thumb. */
+import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useDirections } from "../../hooks/useDirections.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { COLORS } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
 import { MAX_BAR_FONT_SCALE } from "../../theme/typography.js";
+import { getPlannerPath } from "../../utils/plannerPaths.js";
 import { AppText } from "../AppText.js";
 import { Icon } from "../Icon.js";
 import { Touchable } from "../Touchable.js";
@@ -28,6 +30,7 @@ function StopAction({ icon, label, onPress }) {
 export function StopActions({ stop }) {
   const { t } = useLocale();
   const openDirections = useDirections();
+  const endpoint = { type: "stop", stopId: stop.id };
   return (
     <View style={styles.bar}>
       <StopAction
@@ -39,6 +42,16 @@ export function StopActions({ stop }) {
         icon="car"
         label={t("common.driveHere")}
         onPress={() => openDirections({ destination: stop, travelMode: "driving" })}
+      />
+      <StopAction
+        icon="navigate"
+        label={t("planner.planFrom")}
+        onPress={() => router.dismissTo(getPlannerPath({ from: endpoint }))}
+      />
+      <StopAction
+        icon="flag"
+        label={t("planner.planTo")}
+        onPress={() => router.dismissTo(getPlannerPath({ to: endpoint }))}
       />
     </View>
   );

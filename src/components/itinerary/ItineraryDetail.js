@@ -1,0 +1,97 @@
+/** The itinerary screen: summary, map, advisories, leg list and the alarm button. */
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useNow } from "../../hooks/useNow.js";
+import { useActiveInstalledSystem } from "../../hooks/useSystems.js";
+import { formatEndpointName, formatRide } from "../../i18n/itineraryFormats.js";
+import { getLegHeadsign, listAlightingLegs, listTransitLegs } from "../../schedule/itineraryDetails.js";
+import { COLORS } from "../../theme/colors.js";
+import { SPACING } from "../../theme/layout.js";
+import { formatName } from "../../utils/displayNames.js";
+import { AdvisoryNotes } from "../advisories/AdvisoryNotes.js";
+import { AlarmBanner } from "../alarm/AlarmBanner.js";
+import { AlarmSheet } from "../alarm/AlarmSheet.js";
+import { Button } from "../Button.js";
+import { RowCard } from "../Card.js";
+import { FavoriteButton } from "../favorites/FavoriteButton.js";
+import { Note } from "../Note.js";
+import { Screen, ScreenScroll } from "../Screen.js";
+import { ExpiryNote } from "../sync/ExpiryNote.js";
+import { ItineraryMap } from "./ItineraryMap.js";
+import { ItinerarySummary } from "./ItinerarySummary.js";
+import { LegList } from "./LegList.js";
+
+function SummaryCard({ itinerary }) {
+  return (
+    <RowCard>
+      <ItinerarySummary itinerary={itinerary} nowAt={useNow()} />
+    </RowCard>
+  );
+}
+
+export function ItineraryDetail({ snapshot: { openSchedule, itinerary, origin, destination, route } }) {
+  const { t } = useLocale();
+  const isScheduleReplaced = useActiveInstalledSystem()?.current.fileName !== openSchedule.fileName;
+  const [isAlarmSheetOpen, setIsAlarmSheetOpen] = useState(false);
+  const transitLegs = listTransitLegs(itinerary);
+  const alarmTargets = listAlightingLegs(itinerary).map((leg) => ({
+    arrivalAt: leg.arrivalAt,
+    stopName: formatName(leg.toStop.name),
+    summary: formatRide(t, leg.line, getLegHeadsign(openSchedule.schedule, leg)),
+  }));
+  return (
+    <Screen
+      title={t("planner.toName", { name: formatEndpointName(t, destination) })}
+      subtitle={t("planner.fromName", { name: formatEndpointName(t, origin) })}
+      action={<FavoriteButton target={{ kind: "route", ...route }} />}
+    >
+      <ScreenScroll>
+        {isScheduleReplaced ? (
+          <Note tone="warning" message={t("planner.scheduleReplaced")} />
+        ) : (
+          <ExpiryNote />
+        )}
+        <AlarmBanner />
+        <SummaryCard itinerary={itinerary} />
+        <AdvisoryNotes
+          stops={transitLegs.flatMap((leg) => [leg.fromStop, leg.toStop])}
+          lines={transitLegs.map((leg) => leg.line)}
+        />
+        <ItineraryMap
+          itinerary={itinerary}
+          origin={origin}
+          destination={destination}
+          mode={transitLegs[0]?.line.mode ?? route.modes[0]}
+        />
+        <LegList itinerary={itinerary} origin={origin} destination={destination} />
+      </ScreenScroll>
+      {alarmTargets.length > 0 && (
+        <View style={styles.footer}>
+          <Button
+            variant="primary"
+            icon="alarm"
+            label={t("planner.setAlarm")}
+            onPress={() => setIsAlarmSheetOpen(true)}
+          />
+        </View>
+      )}
+      {isAlarmSheetOpen && (
+        <AlarmSheet
+          targets={alarmTargets}
+          initialIndex={alarmTargets.length - 1}
+          onClose={() => setIsAlarmSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 1,
+    borderColor: COLORS.border,
+  },
+});

@@ -1,0 +1,54 @@
+/** Says why a search has no itineraries, and offers the next step. */
+import { useLocale } from "../../hooks/useLocale.js";
+import { useCurrentDay } from "../../hooks/useNow.js";
+import { LEAVE_NOW } from "../../hooks/usePlannerForm.js";
+import { useSchedule } from "../../hooks/useSchedule.js";
+import { formatFullDate } from "../../i18n/timeFormats.js";
+import { formatDistance } from "../../i18n/valueFormats.js";
+import { POSITION_WALK_M } from "../../routing/searchPresets.js";
+import { listModes } from "../../schedule/listings.js";
+import { getInstant, getLocalDay } from "../../utils/timeZones.js";
+import { Button } from "../Button.js";
+import { Card } from "../Card.js";
+import { EmptyState } from "../EmptyState.js";
+
+const REASON_ICONS = {
+  sameEndpoint: "location",
+  otherMode: "train",
+  scheduleEnded: "calendar",
+  noStopNearOrigin: "walk",
+  noStopNearDestination: "walk",
+  noEarlierTrips: "time",
+  noLaterTrips: "moon",
+};
+
+/** `reason` is a result of `findRequestProblem` or `findEmptyPlanReason`. */
+export function NoItineraries({ reason, form, request }) {
+  const { t, isMetric } = useLocale();
+  const schedule = useSchedule();
+  const currentDay = useCurrentDay();
+  const { timezone, validThroughDay } = schedule.feed;
+  const requestDay = getLocalDay(timezone, request.at);
+
+  function showFirstTrips(day) {
+    form.setTime({ timing: "firstTrips", chosenAt: getInstant(timezone, { day, hour: 0 }) });
+  }
+
+  const handleAction = {
+    otherMode: () => form.chooseModes(listModes(schedule)),
+    noEarlierTrips: () => (requestDay === currentDay ? form.setTime(LEAVE_NOW) : showFirstTrips(requestDay)),
+    noLaterTrips: () => showFirstTrips(requestDay + 1),
+  }[reason];
+  const keyPrefix = `planner.empty.${reason}`;
+  const message = t(`${keyPrefix}.message`, {
+    date: formatFullDate(t, validThroughDay),
+    distance: formatDistance(t, POSITION_WALK_M, isMetric),
+  });
+  return (
+    <Card>
+      <EmptyState icon={REASON_ICONS[reason]} title={t(`${keyPrefix}.title`)} message={message}>
+        {handleAction && <Button variant="primary" label={t(`${keyPrefix}.action`)} onPress={handleAction} />}
+      </EmptyState>
+    </Card>
+  );
+}

@@ -1,0 +1,48 @@
+/** The Route tab: the fields, the results and the recent searches. */
+import { useRef } from "react";
+import { useLocale } from "../../hooks/useLocale.js";
+import { usePlannerForm } from "../../hooks/usePlannerForm.js";
+import { AlarmBanner } from "../alarm/AlarmBanner.js";
+import { Screen, ScreenScroll } from "../Screen.js";
+import { ExpiryNote } from "../sync/ExpiryNote.js";
+import { EndpointFields } from "./EndpointFields.js";
+import { PlannerModeSwitch } from "./PlannerModeSwitch.js";
+import { PlannerSearch } from "./PlannerSearch.js";
+import { RecentSearches } from "./RecentSearches.js";
+import { StartedItineraryLink } from "./StartedItineraryLink.js";
+import { TimingFields } from "./TimingFields.js";
+
+export function Planner() {
+  const { t } = useLocale();
+  const form = usePlannerForm();
+  const scrollRef = useRef(null);
+  const { from, to } = form;
+
+  function repeatSearch(search) {
+    form.setEndpoints(search);
+    scrollRef.current.scrollTo({ y: 0, animated: false });
+  }
+
+  return (
+    <Screen
+      kind="tab"
+      title={t("planner.title")}
+      action={<PlannerModeSwitch modes={form.modes} onChange={form.chooseModes} />}
+    >
+      <ScreenScroll ref={scrollRef}>
+        <ExpiryNote />
+        <AlarmBanner />
+        <StartedItineraryLink />
+        <EndpointFields
+          from={from}
+          to={to}
+          modes={form.modes}
+          onSwap={() => form.setEndpoints({ from: to, to: from })}
+        />
+        <TimingFields time={form.time} onChange={form.setTime} />
+        {from && to && <PlannerSearch form={form} />}
+        <RecentSearches from={from} to={to} onSelect={repeatSearch} />
+      </ScreenScroll>
+    </Screen>
+  );
+}

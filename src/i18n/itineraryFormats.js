@@ -1,0 +1,82 @@
+/** An itinerary as riders read and hear it. `t` is the translator of their language. */
+import {
+  getApproximateFlags,
+  getClockDurationSec,
+  getMissedReason,
+  listTransitLegs,
+} from "../schedule/itineraryDetails.js";
+import { MS_PER_SECOND } from "../utils/calendarDays.js";
+import { formatLineName, formatName } from "../utils/displayNames.js";
+import { getLocalDay } from "../utils/timeZones.js";
+import {
+  formatCountdown,
+  formatDuration,
+  formatRelativeDate,
+  formatShortDate,
+  formatTime,
+} from "./timeFormats.js";
+import { formatDistance, formatList } from "./valueFormats.js";
+
+/** `endpoint` is a result of `resolveEndpoint`. */
+export function formatEndpointName(t, endpoint) {
+  return endpoint.name ?? t("planner.myLocation");
+}
+
+/** "Line 2 to Waikiki" */
+export function formatRide(t, line, headsign) {
+  return t("stopDetail.departure", { line: formatLineName(line), headsign: formatName(headsign) });
+}
+
+export function formatWalkDuration(t, { departureAt, arrivalAt }) {
+  return formatDuration(t, (arrivalAt - departureAt) / MS_PER_SECOND);
+}
+
+export function formatClockDuration(t, { departureAt, arrivalAt }) {
+  return formatDuration(t, Math.max(getClockDurationSec(departureAt, arrivalAt), 1));
+}
+
+function describeTime(t, timezone, at, isApproximate) {
+  const time = formatTime(t, timezone, at);
+  return isApproximate ? t("formats.approximateTime", { time }) : time;
+}
+
+function formatLeaveStatus(t, itinerary, nowAt) {
+  const missedReason = getMissedReason(itinerary, nowAt);
+  if (missedReason) return t(`planner.missed.${missedReason}`);
+  if (formatCountdown(t, itinerary.departureAt, nowAt) === null) return null;
+  return t("planner.leaveIn", { count: getClockDurationSec(nowAt, itinerary.departureAt) / 60 });
+}
+
+/** Returns the departure's date unless it is today, and the arrival's unless it is the same. */
+function formatDates(t, timezone, { departureAt, arrivalAt }, nowAt) {
+  const [currentDay, departureDay, arrivalDay] = [nowAt, departureAt, arrivalAt].map((at) =>
+    getLocalDay(timezone, at),
+  );
+  return [
+    departureDay !== currentDay && formatRelativeDate(t, departureDay, currentDay),
+    arrivalDay !== departureDay && t("planner.arrivesOn", { date: formatShortDate(t, arrivalDay) }),
+  ].filter(Boolean);
+}
+
+/** Returns `{ duration, status, dates, details, label }`. `label` is the whole summary for a screen reader. */
+export function describeItinerary({ t, isMetric }, schedule, itinerary, nowAt) {
+  const { timezone } = schedule.feed;
+  const { departureAt, arrivalAt, transferCount, walkDistanceM } = itinerary;
+  const { isDepartureApproximate, isArrivalApproximate } = getApproximateFlags(schedule, itinerary);
+  const lineNames = listTransitLegs(itinerary).map((leg) => formatLineName(leg.line));
+  const hasRide = lineNames.length > 0;
+  const duration = hasRide ? formatClockDuration(t, itinerary) : formatWalkDuration(t, itinerary);
+  const status = formatLeaveStatus(t, itinerary, nowAt);
+  const dates = formatDates(t, timezone, itinerary, nowAt);
+  const details = [
+    hasRide ? t("planner.transfers", { count: transferCount }) : t("planner.walkOnly"),
+    walkDistanceM > 0 && t("planner.walkTotal", { distance: formatDistance(t, walkDistanceM, isMetric) }),
+  ];
+  const times = t("planner.times", {
+    departure: describeTime(t, timezone, departureAt, isDepartureApproximate),
+    arrival: describeTime(t, timezone, arrivalAt, isArrivalApproximate),
+  });
+  const lines = hasRide && t("stops.lines", { count: lineNames.length, names: formatList(t, lineNames) });
+  const label = formatList(t, [times, ...dates, duration, lines, ...details, status]);
+  return { duration, status, dates, details, label };
+}
