@@ -30,7 +30,8 @@ function usePlannerLink(onLink) {
   }
   // Clearing the parameters lets the same path apply again after the rider has changed the fields.
   useEffect(() => {
-    if (linkKey !== EMPTY_LINK_KEY) navigation.setParams(EMPTY_PARAMETERS);
+    // The tab navigator stores the link's state in its own effect, which runs after this one and would overwrite it.
+    if (linkKey !== EMPTY_LINK_KEY) queueMicrotask(() => navigation.setParams(EMPTY_PARAMETERS));
   }, [linkKey, navigation]);
 }
 

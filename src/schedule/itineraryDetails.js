@@ -80,9 +80,8 @@ export function listItinerarySteps(schedule, itinerary) {
     };
     if (leg === firstTransitLeg) return [step];
     if (leg.isContinuation) return [{ type: "stayOnBoard", line: leg.line }, step];
-    return [
-      { type: "wait", durationSec: getClockDurationSec(legs[index - 1].arrivalAt, leg.departureAt) },
-      step,
-    ];
+    // Rounded down, so that a connection never reads as longer than it is.
+    const waitMin = Math.floor((leg.departureAt - legs[index - 1].arrivalAt) / MS_PER_MINUTE);
+    return [{ type: "wait", durationSec: waitMin * 60 }, step];
   });
 }

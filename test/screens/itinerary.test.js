@@ -1,0 +1,93 @@
+// Tests the itinerary screen. The time is Monday at 07:00.
+import { screen } from "@testing-library/react-native";
+import { buildStops, buildTrip } from "../support/plannerFixtures.js";
+import { openFirstItinerary, renderSearch } from "../support/plannerScreen.js";
+import { advanceClock, pressButton } from "../support/screenActions.js";
+
+/** Line 8 continues as line 23 at JOIN. The rider walks from OFF to ON, and from LAST to Z. */
+const feed = {
+  stops: buildStops({ A: 0, MIDDLE: 1000, JOIN: 2000, OFF: 3000, ON: 3150, LAST: 6000, Z: 6300 }),
+  trips: [
+    buildTrip("8", "A 07:10, MIDDLE 07:15, JOIN 07:20", { blockId: "B", headsign: "WAIKIKI" }),
+    buildTrip("23", "JOIN 07:21, OFF 07:30", { blockId: "B", headsign: "HAWAII KAI" }),
+    buildTrip("1", "ON 07:40, LAST 08:00", { headsign: "KAHALA" }),
+    buildTrip("9", "Z 05:00, A 05:30"),
+  ],
+};
+
+async function renderItinerary() {
+  const app = await renderSearch({ feed });
+  await openFirstItinerary();
+  return app;
+}
+
+test("lists headsigns, staying on board, walks and waits in order", async () => {
+  await renderItinerary();
+
+  const steps = screen.getAllByText(/^(Waikiki|Hawaii Kai|Kahala|Stay on|Walk to|Wait)/);
+
+  expect(steps.map((element) => element.props.children)).toEqual([
+    "Waikiki",
+    "Stay on board",
+    "Hawaii Kai",
+    "Walk to On",
+    "Wait 8 min",
+    "Kahala",
+    "Walk to Z",
+  ]);
+});
+
+test("counts no transfer for staying on board", async () => {
+  await renderItinerary();
+
+  expect(screen.getByLabelText(/lines 8, 23, 1, 1 transfer/)).toBeOnTheScreen();
+});
+
+test("shows a ride's intermediate stops on request", async () => {
+  await renderItinerary();
+  expect(screen.queryByText("Middle")).toBeNull();
+
+  await pressButton("Ride 2 stops · 10 min");
+
+  expect(screen.getByText("Middle")).toBeOnTheScreen();
+  expect(screen.getByText("7:15 AM")).toBeOnTheScreen();
+});
+
+test("labels a walk as a straight-line estimate and opens its directions", async () => {
+  const { adapters } = await renderItinerary();
+
+  await pressButton("Walking directions to On");
+
+  expect(screen.getByText("2 min · 490 ft, straight-line estimate")).toBeOnTheScreen();
+  expect(adapters.linking.openedUrls).toEqual([
+    expect.stringMatching(/daddr=21\.3283\d*,-157\.85&dirflg=w&saddr=21\.3269\d*,-157\.85$/),
+  ]);
+});
+
+test("offers an alarm for the end of each ride, by default the last", async () => {
+  await renderItinerary();
+
+  await pressButton("Set arrival alarm");
+
+  expect(await screen.findByRole("radio", { name: /Last.*8:00 AM/ })).toBeChecked();
+  expect(screen.getByRole("radio", { name: /Off.*7:30 AM/ })).not.toBeChecked();
+  expect(screen.queryByRole("radio", { name: /Join/ })).toBeNull();
+});
+
+test("stays unchanged during the ride", async () => {
+  const { adapters } = await renderItinerary();
+
+  await advanceClock(adapters, 25 * 60_000);
+
+  expect(screen.getByLabelText(/^Leave 7:10 AM, arrive 8:03 AM/)).toBeOnTheScreen();
+});
+
+test("can be opened again from the Route tab during the ride", async () => {
+  const { adapters } = await renderItinerary();
+  await advanceClock(adapters, 25 * 60_000);
+  await pressButton("Back");
+
+  await pressButton(/^Back to the trip you opened/);
+
+  expect(await screen.findByText("Stay on board")).toBeOnTheScreen();
+});
