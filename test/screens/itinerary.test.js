@@ -45,7 +45,7 @@ test("counts no transfer for staying on board", async () => {
 
 test("shows a ride's intermediate stops on request", async () => {
   await renderItinerary();
-  expect(screen.queryByText("Middle")).toBeNull();
+  expect(screen.queryByText("Middle")).not.toBeOnTheScreen();
 
   await pressButton("Ride 2 stops · 10 min");
 
@@ -71,7 +71,7 @@ test("offers an alarm for the end of each ride, by default the last", async () =
 
   expect(await screen.findByRole("radio", { name: /Last.*8:00 AM/ })).toBeChecked();
   expect(screen.getByRole("radio", { name: /Off.*7:30 AM/ })).not.toBeChecked();
-  expect(screen.queryByRole("radio", { name: /Join/ })).toBeNull();
+  expect(screen.queryByRole("radio", { name: /Join/ })).not.toBeOnTheScreen();
 });
 
 test("stays unchanged during the ride", async () => {

@@ -35,7 +35,7 @@ const getFieldLabels = () => getLabels(/^(From|To),/);
 async function planFromStopDetail(stopName, buttonName) {
   await pressControl("tab", "Stops");
   await typeSearchText(stopName);
-  await waitFor(() => expect(screen.queryByText("All stops")).toBeNull());
+  await waitFor(() => expect(screen.queryByText("All stops")).not.toBeOnTheScreen());
   await pressButton(new RegExp(`^${stopName},`));
   await pressButton(buttonName);
 }

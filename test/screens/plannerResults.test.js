@@ -62,8 +62,8 @@ test("drops a trip that has left without a loading state in between", async () =
 
   await advanceClock(adapters, 60_000);
 
-  expect(screen.queryByLabelText(/Loading|Already left/)).toBeNull();
-  await waitFor(() => expect(screen.queryByLabelText(/^Leave 7:00 AM/)).toBeNull());
+  expect(screen.queryByLabelText(/Loading|Already left/)).not.toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByLabelText(/^Leave 7:00 AM/)).not.toBeOnTheScreen());
   expect(await findItineraryLabels()).toEqual([
     "Leave 7:30 AM, arrive 7:50 AM, 20 min, line 1, No transfers, Leave in 29 min",
   ]);
@@ -79,9 +79,9 @@ test("searches again only when the tab is visible", async () => {
   await pressButton(/^A,/);
   await pressButton("Back");
 
-  expect(queryFirstTrip()).not.toBeNull();
+  expect(queryFirstTrip()).toBeOnTheScreen();
   await pressControl("tab", "Route");
-  await waitFor(() => expect(queryFirstTrip()).toBeNull());
+  await waitFor(() => expect(queryFirstTrip()).not.toBeOnTheScreen());
 });
 
 test("Arrive by lists the latest departure first and marks a trip that has left", async () => {

@@ -34,7 +34,7 @@ export async function runScenario(driver) {
   await driver.goBack();
 
   await page.getByRole("radio", { name: "Arrive by" }).click();
-  await findText("Already left").waitFor();
+  await firstResult.waitFor();
   await saveScreenshot("arrive-by");
 
   const stationPath = getPlannerPath({ to: { type: "stop", stopId: feed.stopIds.eastKapoleiStation } });

@@ -46,8 +46,8 @@ export function StopSearchList({
     if (item.type === "heading") return <SectionHeading title={t(item.titleKey)} style={styles.heading} />;
     return (
       <CardSegment
-        isFirst={items[index - 1]?.type !== item.type}
-        isLast={items[index + 1]?.type !== item.type}
+        isFirst={!items[index - 1]?.stop}
+        isLast={!items[index + 1]?.stop}
       >
         {item.type === "landmark" ? (
           <LandmarkRow item={item} onSelect={onSelectLandmark} />
