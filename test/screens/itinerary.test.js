@@ -1,8 +1,11 @@
 // Tests the itinerary screen. The time is Monday at 07:00.
+import "../support/bottomSheetMock.js";
 import { screen } from "@testing-library/react-native";
 import { buildStops, buildTrip } from "../support/plannerFixtures.js";
 import { openFirstItinerary, renderSearch } from "../support/plannerScreen.js";
-import { advanceClock, pressButton } from "../support/screenActions.js";
+import { advanceClock, pressButton, pressControl } from "../support/screenActions.js";
+import { createFeedRoute } from "../support/syncFixtures.js";
+import { FEED_PATH } from "../support/testSystem.js";
 
 /** Line 8 continues as line 23 at JOIN. The rider walks from OFF to ON, and from LAST to Z. */
 const feed = {
@@ -90,4 +93,26 @@ test("can be opened again from the Route tab during the ride", async () => {
   await pressButton(/^Back to the trip you opened/);
 
   expect(await screen.findByText("Stay on board")).toBeOnTheScreen();
+});
+
+test("keeps its own stops and times after a sync, while the results follow the new schedule", async () => {
+  const { adapters, server } = await renderItinerary();
+  await advanceClock(adapters, 25 * 60_000);
+  await pressButton("Back");
+  server.setRoute(
+    FEED_PATH,
+    createFeedRoute({ stops: feed.stops, trips: [buildTrip("5", "A 07:45, Z 08:15")] }),
+  );
+  await pressControl("tab", "More");
+  await pressButton("Sync");
+  await screen.findByText("Schedule updated");
+  await pressControl("tab", "Route");
+  await screen.findByLabelText(/^Leave 7:45 AM, arrive 8:15 AM/);
+
+  await pressButton(/^Back to the trip you opened/);
+  await pressButton("Ride 2 stops · 10 min");
+
+  expect(screen.getByText("Middle")).toBeOnTheScreen();
+  expect(screen.getByText("7:15 AM")).toBeOnTheScreen();
+  expect(screen.getByText(/^The schedule was updated after you opened this trip/)).toBeOnTheScreen();
 });
