@@ -1,6 +1,7 @@
-import { buildTimetable, findNextTimetableTime } from "../../src/schedule/timetable.js";
+import { buildTimetable, findNextTimetableTime, listTimetableStops } from "../../src/schedule/timetable.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
+import { buildLineTrip } from "../support/lineTrips.js";
 import { createTrip } from "./tripFixtures.js";
 
 const scope = { stopId: "A", mode: "bus" };
@@ -71,4 +72,16 @@ test("has no next departure while one of the previous service day comes sooner",
   expect(findNextTimetableTime(schedule, scope, { hours, at: parseLocalTime("01:01") })).toBe(
     parseLocalTime("05:00"),
   );
+});
+
+test("a line's timetable offers its boarding stops and starts at the first that most trips serve", async () => {
+  const schedule = await buildSchedule({
+    trips: ["XABC", "ABC", "ABC", "BC"].map((stopIds) => buildLineTrip(stopIds)),
+  });
+  const direction = { patterns: schedule.patterns };
+
+  const { rows, mainStop } = listTimetableStops(schedule, { direction, serviceDay: parseDay("2027-01-11") });
+
+  expect(rows.map(({ stop }) => stop.id)).toEqual(["X", "A", "B"]);
+  expect(mainStop.id).toBe("A");
 });

@@ -1,9 +1,10 @@
 // Tests Trip detail, opened from the departures of stop A.
 import { screen } from "@testing-library/react-native";
+import "../support/bottomSheetMock.js";
 import { parseLocalTime } from "../support/feedBuilder.js";
 import { buildLineTrip } from "../support/lineTrips.js";
 import { renderApp } from "../support/renderApp.js";
-import { getListLabels, pressButton } from "../support/screenActions.js";
+import { getListLabels, pressButton, pressControl } from "../support/screenActions.js";
 import { renderStop } from "../support/stopScreen.js";
 
 async function openTrip(trips) {
@@ -72,6 +73,15 @@ test("marks approximate times and stops without pickup or drop-off", async () =>
     "E, 8:40 AM, No pickup or drop-off",
     "F, 8:50 AM",
   ]);
+});
+
+test("offers an alarm for a later stop", async () => {
+  await openTrip([buildLineTrip("XABC", "08:00")]);
+
+  await pressButton("Set arrival alarm");
+  await pressControl("radio", /^B/);
+
+  expect(screen.getByText(/8:15 AM/)).toBeOnTheScreen();
 });
 
 test("says that a trip is not found on a date when it does not run", async () => {
