@@ -1,14 +1,18 @@
 /** One line's headsigns with their marks. Selecting one hides the departures of the others. */
-import { ScrollView, StyleSheet } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { joinDetails } from "../../i18n/valueFormats.js";
 import { SPACING } from "../../theme/layout.js";
 import { formatName } from "../../utils/displayNames.js";
 import { Button } from "../Button.js";
 
+/** The largest share of the screen's width that an option takes, so that the next one is partly visible. */
+const MAX_OPTION_WIDTH_SHARE = 0.6;
+
 /** `headsign` is the selected headsign, or null for all. */
 export function HeadsignFilter({ legend, headsign, onChange }) {
   const { t } = useLocale();
+  const maxWidth = useWindowDimensions().width * MAX_OPTION_WIDTH_SHARE;
   return (
     <ScrollView
       horizontal
@@ -29,6 +33,7 @@ export function HeadsignFilter({ legend, headsign, onChange }) {
             icon={isSelected ? "checkmark" : undefined}
             label={joinDetails([entry.mark, name])}
             onPress={() => onChange(isSelected ? null : entry.headsign)}
+            style={{ maxWidth }}
           />
         );
       })}

@@ -1,5 +1,6 @@
 /** A timetable's table: one virtualized row per hour, opened at the hour of the next departure. */
 import { FlashList } from "@shopify/flash-list";
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { COLORS } from "../../theme/colors.js";
@@ -14,9 +15,16 @@ import { TimetableLegend } from "./TimetableLegend.js";
 /** `timetable` is the result of `useTimetable`. */
 export function HourList({ timetable: { hours, legend, hasOneLine, nextAt }, dayName }) {
   const { t } = useLocale();
+  const listRef = useRef(null);
   const nextHourIndex = hours.findIndex((hour) =>
     hour.departures.some(({ departureAt }) => departureAt === nextAt),
   );
+
+  // FlashList's `initialScrollIndex` leaves the rows after that index at stale offsets when row heights differ.
+  function scrollToNextHour() {
+    if (nextHourIndex > 0) listRef.current?.scrollToIndex({ index: nextHourIndex, animated: false });
+  }
+
   return (
     <>
       <SectionHeading
@@ -32,6 +40,7 @@ export function HourList({ timetable: { hours, legend, hasOneLine, nextAt }, day
         style={styles.heading}
       />
       <FlashList
+        ref={listRef}
         data={hours}
         renderItem={({ item, index }) => (
           <HourRow
@@ -41,7 +50,7 @@ export function HourList({ timetable: { hours, legend, hasOneLine, nextAt }, day
           />
         )}
         keyExtractor={(hour) => String(hour.startAt)}
-        initialScrollIndex={nextHourIndex > 0 ? nextHourIndex : undefined}
+        onLoad={scrollToNextHour}
         ListFooterComponent={
           <View style={styles.footer}>
             <TimetableLegend legend={legend} />
