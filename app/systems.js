@@ -27,7 +27,7 @@ export default function SystemsScreen() {
       title={t(isFirstRun ? "systems.welcomeTitle" : "systems.switchTitle")}
     >
       <ScreenScroll>
-        <AppText color={COLORS.textSecondary}>{t("systems.introduction")}</AppText>
+        {isFirstRun && <AppText color={COLORS.textSecondary}>{t("systems.introduction")}</AppText>}
         <OfflineNote message={t("systems.offline")} />
         <SectionHeading title={t("systems.choose")} />
         {systems.map((system) => (

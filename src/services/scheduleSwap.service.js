@@ -32,9 +32,16 @@ export async function commitSystems(context, getChanges) {
   }
 }
 
+/** Returns null only after two failures, because one transient error must not get a good file replaced. */
+function readWithRetry(readFile) {
+  return readFile()
+    .catch(readFile)
+    .catch(() => null);
+}
+
 /** Returns the schedule of `record`, or null when its file is missing or corrupt. */
 export function readRecordedSchedule(context, record) {
-  return readScheduleFile(context, getSchedulePath(record.fileName)).catch(() => null);
+  return readWithRetry(() => readScheduleFile(context, getSchedulePath(record.fileName)));
 }
 
 /** Returns the fields of an installed system after a check that gave a result. */
@@ -57,11 +64,8 @@ async function addRunningServiceDays(context, feed, { oldRecord, oldSchedule, ac
     serviceDays,
     shapeCount: feed.shapes.length,
   });
-  const oldShapes = await readScheduleShapes(
-    context,
-    getSchedulePath(oldRecord.fileName),
-    oldShapeIndexes,
-  ).catch(() => null);
+  const oldPath = getSchedulePath(oldRecord.fileName);
+  const oldShapes = await readWithRetry(() => readScheduleShapes(context, oldPath, oldShapeIndexes));
   // A corrupt old file must not prevent its own replacement.
   if (!oldShapes) return feed;
   return {

@@ -56,6 +56,16 @@ test("two taps start one sync, and an open stop shows the old times and then the
   expect(listFeedRequestMethods(server)).toEqual(["HEAD", "GET"]);
 });
 
+test('"Up to date" expires after 10 minutes', async () => {
+  const { adapters } = await renderApp({ url: "/more", feed });
+  await pressButton("Check");
+  await screen.findByText("Up to date");
+
+  await advanceClock(adapters, 10 * MS_PER_MINUTE);
+
+  expect(screen.queryByText("Up to date")).not.toBeOnTheScreen();
+});
+
 test("a replaced schedule leaves the query cache", async () => {
   const mockAdd = jest.spyOn(QueryCache.prototype, "add");
   const { server } = await renderApp({ feed });

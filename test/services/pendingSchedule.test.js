@@ -120,3 +120,12 @@ test("a missing pending file leaves the old schedule and offers an update", asyn
   expect(getActiveRecord(context)).toMatchObject({ current: { feedVersion: "v1" }, hasUpdate: true });
   expect(await syncSystem(context, app.system)).toBe("updated");
 });
+
+test("one failed read of the pending file does not delay its activation", async () => {
+  const app = await preparePending();
+  jest.spyOn(app.adapters.database, "openDatabase").mockRejectedValueOnce(new Error("disk I/O error"));
+
+  const context = await restartContext(app, "07:00", "2027-01-15");
+
+  expect(getActiveRecord(context).current.feedVersion).toBe("v2");
+});

@@ -17,7 +17,7 @@ export function SyncCard({ system, installedSystem }) {
   const { t } = useLocale();
   const sync = useSync();
   const validityWarning = useValidityWarning();
-  const { current, pending, hasUpdate } = installedSystem;
+  const { current, pending } = installedSystem;
   return (
     <Card>
       <ListRow
@@ -35,7 +35,7 @@ export function SyncCard({ system, installedSystem }) {
         />
       )}
       {system.feedUrl ? (
-        <SyncControls system={system} hasUpdate={hasUpdate} sync={sync} />
+        <SyncControls system={system} installedSystem={installedSystem} sync={sync} />
       ) : (
         <FileUpdateControls key={system.id} system={system} />
       )}

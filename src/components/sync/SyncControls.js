@@ -1,7 +1,9 @@
 /** The Check and Sync buttons, with the progress, result or failure of the last one pressed. */
 import { StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useClockValue } from "../../hooks/useNow.js";
 import { SPACING } from "../../theme/layout.js";
+import { MS_PER_MINUTE } from "../../utils/calendarDays.js";
 import { Button } from "../Button.js";
 import { ErrorNote, Note, OfflineNote } from "../Note.js";
 import { TaskProgress } from "../systems/TaskProgress.js";
@@ -9,10 +11,12 @@ import { WrapRow } from "../WrapRow.js";
 
 /** The other results are stored, and shown from the store. */
 const TRANSIENT_RESULTS = ["upToDate", "updated"];
+const RESULT_DURATION_MS = 10 * MS_PER_MINUTE;
 
 /** `sync` is the task of `useSync`. It may be for a system that is no longer the active one. */
-export function SyncControls({ system, hasUpdate, sync }) {
+export function SyncControls({ system, installedSystem: { hasUpdate, lastCheckAt }, sync }) {
   const { t } = useLocale();
+  const isCheckRecent = useClockValue((nowAt) => nowAt - lastCheckAt < RESULT_DURATION_MS);
   if (sync.isRunning) {
     return (
       <TaskProgress
@@ -25,7 +29,7 @@ export function SyncControls({ system, hasUpdate, sync }) {
   return (
     <>
       {hasUpdate && <Note icon="arrow-down-circle-outline" message={t("sync.results.updateAvailable")} />}
-      {!hasUpdate && TRANSIENT_RESULTS.includes(result) && (
+      {!hasUpdate && isCheckRecent && TRANSIENT_RESULTS.includes(result) && (
         <Note tone="success" message={t(`sync.results.${result}`)} />
       )}
       {error ? (

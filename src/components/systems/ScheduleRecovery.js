@@ -30,7 +30,7 @@ export function ScheduleRecovery({ onReopen }) {
             onPress={() => install.start(system)}
           />
         )}
-        {!install.isBusy && (
+        {!install.isRunning && (
           <Button icon="refresh" label={t("shell.reopenSchedule")} onPress={() => onReopen()} />
         )}
       </EmptyState>
