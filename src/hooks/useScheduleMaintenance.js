@@ -43,6 +43,6 @@ export function useScheduleCacheEviction() {
   const fileName = useActiveInstalledSystem()?.current.fileName;
   useEffect(() => {
     if (!fileName) return undefined;
-    return () => queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey.includes(fileName) });
+    return () => queryClient.removeQueries({ predicate: ({ queryHash }) => queryHash.includes(fileName) });
   }, [queryClient, fileName]);
 }
