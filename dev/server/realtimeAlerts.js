@@ -24,6 +24,12 @@ function writeFields(fields, writer) {
   }
 }
 
+export function encodeFields(fields) {
+  const writer = new PbfWriter();
+  writeFields(fields, writer);
+  return writer.finish();
+}
+
 function getPublishedTimestamp({ publishedTime }) {
   return DateTime.fromISO(publishedTime, { zone: SAMPLE_TIMEZONE }).toSeconds();
 }
@@ -64,7 +70,5 @@ export function encodeRealtimeAlerts() {
     [FEED_HEADER.timestamp, Math.max(...SAMPLE_DISRUPTIONS.map(getPublishedTimestamp))],
   ];
   const entities = SAMPLE_DISRUPTIONS.map(buildEntity).map((entity) => [FEED_MESSAGE.entity, entity]);
-  const writer = new PbfWriter();
-  writeFields([[FEED_MESSAGE.header, header], ...entities], writer);
-  return writer.finish();
+  return encodeFields([[FEED_MESSAGE.header, header], ...entities]);
 }

@@ -20,7 +20,7 @@ const RAIL_ROUTE_TYPES = [
   [1300, 1499],
 ];
 
-function getMode(routeType) {
+export function getMode(routeType) {
   return RAIL_ROUTE_TYPES.some(([min, max]) => routeType >= min && routeType <= max) ? "rail" : "bus";
 }
 
