@@ -1,10 +1,11 @@
-/** Dev entry: the app with the stand-in server's catalog and, in a browser, fakes for the native-only parts. */
+/** Dev entry: the app with the stand-in server's catalog and places and, in a browser, fakes for the native-only parts. */
 import "react-native-get-random-values";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 import { createApp } from "../src/createApp.js";
 import { createDevCatalog } from "./catalog.js";
+import { createFakePlaces } from "./fakes/places.js";
 
 function createPlatformAdapters() {
   // require keeps the other platform's modules from loading.
@@ -26,6 +27,11 @@ function readServerConfig() {
 }
 
 // The screenshot run injects serverConfig, so that one export works with any port and feed.
-const catalog = createDevCatalog(globalThis.serverConfig ?? readServerConfig());
+const serverConfig = globalThis.serverConfig ?? readServerConfig();
+// The object is extended in place, because the browser preview exposes it to scenarios.
+const adapters = Object.assign(createPlatformAdapters(), {
+  catalog: createDevCatalog(serverConfig),
+  places: createFakePlaces(serverConfig.serverUrl),
+});
 
-registerRootComponent(createApp({ ...createPlatformAdapters(), catalog }));
+registerRootComponent(createApp(adapters));

@@ -1,4 +1,4 @@
-/** The stand-in for the agencies' servers: a feed, advisories, a system map and a website. */
+/** The stand-in for the agencies' and Yelp's servers: a feed, advisories, a system map, a website and places. */
 import { once } from "node:events";
 import { readFile, stat } from "node:fs/promises";
 import { extname } from "node:path";
@@ -8,6 +8,7 @@ import { generateSampleFeed, SAMPLE_TIMEZONE } from "../sample/feed.js";
 import { generateSampleMap } from "../sample/systemMap.js";
 import { createAdvisoryRouter } from "./advisoryPages.js";
 import { PATHS } from "./paths.js";
+import { createPlacesRouter } from "./places.js";
 import { encodeRealtimeAlerts } from "./realtimeAlerts.js";
 import { createWebsiteRouter } from "./website.js";
 
@@ -20,7 +21,7 @@ async function assertFileExists(parameterName, filePath) {
 function setPreviewHeaders(request, response, next) {
   response.set({
     "Access-Control-Allow-Origin": "*",
-    "Access-Control-Allow-Headers": "*",
+    "Access-Control-Allow-Headers": "*, Authorization",
     "Access-Control-Expose-Headers": "*",
     "Cache-Control": "no-store",
   });
@@ -76,6 +77,6 @@ export async function startStandInServer({ port, host, feedPath, mapPath, getNow
   app.get(PATHS.realtimeAlerts, (request, response) => {
     response.type("application/x-protobuf").send(encodeRealtimeAlerts());
   });
-  app.use(createAdvisoryRouter(), createWebsiteRouter());
+  app.use(createAdvisoryRouter(), createPlacesRouter(), createWebsiteRouter());
   return startHttpServer(app, { port, host });
 }

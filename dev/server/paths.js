@@ -1,4 +1,4 @@
-/** The URL paths of the stand-in server. They equal the paths on the agencies' own servers. */
+/** The URL paths of the stand-in server. They equal the paths on the agencies' and Yelp's own servers. */
 
 export const PATHS = {
   feed: "/transitdata/production/google_transit.zip",
@@ -7,4 +7,5 @@ export const PATHS = {
   disruptions: "/Updates/ServiceDisruption.asp",
   riderAlerts: "/RiderAlerts_Listing.asp",
   realtimeAlerts: "/gtfs-rt/alerts",
+  placeSearch: "/v3/businesses/search",
 };
