@@ -8,6 +8,7 @@ const UPPERCASE_WIDTH = 8.4;
 const FULL_WIDTH = 11.5;
 const FIRST_FULL_WIDTH_CHARACTER = "\u2e80";
 const MAX_TEXT_WIDTH = 210;
+const MIN_WRAPPED_CHARACTER_COUNT = 18;
 
 export const LABEL_PADDING = { x: 4, y: 1 };
 
@@ -17,28 +18,58 @@ function estimateCharacterWidth(character) {
   return isWide ? UPPERCASE_WIDTH : LOWERCASE_WIDTH;
 }
 
-/** Each `add` method returns the label's `{ text, bounds, alignment }`, or null if no position is free. */
+function estimateTextWidth(text) {
+  let textWidth = LABEL_PADDING.x;
+  for (const character of text) textWidth += estimateCharacterWidth(character);
+  return textWidth;
+}
+
+/** Returns the rows of `text` in order of preference: as one row, and split at the space nearest its middle. */
+function listRowVariants(text) {
+  const getOffset = (index) => Math.abs(index - text.length / 2);
+  const spaceIndexes = Array.from(text.matchAll(/ /g), (match) => match.index);
+  if (text.length < MIN_WRAPPED_CHARACTER_COUNT || spaceIndexes.length === 0) return [[text]];
+  const [splitIndex] = spaceIndexes.sort((left, right) => getOffset(left) - getOffset(right));
+  const wrappedRows = [text.slice(0, splitIndex), text.slice(splitIndex + 1)];
+  return estimateTextWidth(text) > MAX_TEXT_WIDTH ? [wrappedRows] : [[text], wrappedRows];
+}
+
+/** Each `add` method returns the label's `{ text, bounds, alignment, rows }`, or null if no position is free. */
 export function createLabelLayout(viewport, textScale = 1) {
   const viewportBounds = padBounds(createBounds(viewport), -2);
   const occupiedBounds = [];
 
-  function measureLabel(text) {
-    let textWidth = LABEL_PADDING.x;
-    for (const character of text) textWidth += estimateCharacterWidth(character);
+  function measureLabel(rows) {
     return {
-      width: Math.min(textWidth, MAX_TEXT_WIDTH) * textScale + 2 * LABEL_PADDING.x,
-      height: LINE_HEIGHT * textScale + 2 * LABEL_PADDING.y,
+      width:
+        Math.min(Math.max(...rows.map(estimateTextWidth)), MAX_TEXT_WIDTH) * textScale + 2 * LABEL_PADDING.x,
+      height: rows.length * LINE_HEIGHT * textScale + 2 * LABEL_PADDING.y,
+      rows,
     };
   }
 
-  function addFirstFreeLabel(text, { width, height }, candidates, margin) {
+  /** Returns the positions right of, left of, above and below `{ x, y }`. */
+  function listSideCandidates({ x, y }, offset, { width, height }) {
+    const centeredX = Math.max(
+      viewportBounds.left,
+      Math.min(x - width / 2, viewportBounds.right - width - 1),
+    );
+    return [
+      { x: x + offset, y: y - height / 2, alignment: "left" },
+      { x: x - offset - width, y: y - height / 2, alignment: "right" },
+      { x: centeredX, y: y - offset - height, alignment: "center" },
+      { x: centeredX, y: y + offset, alignment: "center" },
+    ];
+  }
+
+  function addFirstFreeLabel(text, { width, height, rows }, candidates, margin) {
     for (const { x, y, alignment } of candidates) {
       const bounds = createBounds({ x, y, width, height });
       if (!containsBounds(viewportBounds, bounds)) continue;
       const paddedBounds = padBounds(bounds, margin);
       if (occupiedBounds.some((other) => hasOverlap(other, paddedBounds))) continue;
       occupiedBounds.push(bounds);
-      return { text, bounds, alignment };
+      return { text, bounds, alignment, rows };
     }
     return null;
   }
@@ -48,26 +79,19 @@ export function createLabelLayout(viewport, textScale = 1) {
 
     reserveMarker: (point, radius) => occupiedBounds.push(padBounds(createBounds(point), radius)),
 
-    /** Adds a label beside the marker that has `radius` and is at `{ x, y }`. */
-    addMarkerLabel(text, { x, y }, radius) {
-      const size = measureLabel(text);
-      const offset = radius + 3;
-      const centeredX = Math.max(
-        viewportBounds.left,
-        Math.min(x - size.width / 2, viewportBounds.right - size.width - 1),
-      );
-      const candidates = [
-        { x: x + offset, y: y - size.height / 2, alignment: "flex-start" },
-        { x: x - offset - size.width, y: y - size.height / 2, alignment: "flex-end" },
-        { x: centeredX, y: y - offset - size.height, alignment: "center" },
-        { x: centeredX, y: y + offset, alignment: "center" },
-      ];
-      return addFirstFreeLabel(text, size, candidates, 1);
+    /** Adds a label beside the marker that has `radius` and is at `point`. */
+    addMarkerLabel(text, point, radius) {
+      for (const rows of listRowVariants(text)) {
+        const size = measureLabel(rows);
+        const label = addFirstFreeLabel(text, size, listSideCandidates(point, radius + 3, size), 1);
+        if (label) return label;
+      }
+      return null;
     },
 
     /** Adds a label that is centered on one of `points` and is at least `margin` from every other. */
     addCenteredLabel(text, points, margin) {
-      const size = measureLabel(text);
+      const size = measureLabel([text]);
       const candidates = points.map(({ x, y }) => ({
         x: x - size.width / 2,
         y: y - size.height / 2,

@@ -1,4 +1,5 @@
 /** Frames the pins, rides and walks of a mini map, and selects what its drawn version shows. */
+import { groupByKey } from "../utils/collections.js";
 import { fitCamera, transformPoint } from "./camera.js";
 import { getBounds, getPointDistance } from "./geometry.js";
 import { createLabelLayout } from "./labelLayout.js";
@@ -17,7 +18,8 @@ export const PIN_RADIUS = 9;
 export const MINOR_STOP_RADIUS = 3.5;
 
 /** `maxScale`, in points per meter, shows a few blocks around a single pin. */
-const FRAME_OPTIONS = { padding: 30, maxScale: 0.45 };
+const FRAME_OPTIONS = { padding: 26, maxScale: 0.45 };
+const LINE_LABEL_OPTIONS = { maxCount: Infinity, margin: 3 };
 const MAX_NEARBY_LABEL_COUNT = 4;
 const MIN_RIDE_STOP_SPACING = 12;
 
@@ -62,14 +64,16 @@ export function buildMiniMapScene(schedule, content, { network, viewport, textSc
 
   const layout = createLabelLayout(viewport, textScale);
   for (const pin of pins) layout.reserveMarker(pin, PIN_RADIUS);
+  // The screen around the map already names a single line.
+  const linePaths = [...groupByKey(paths, (path) => path.line).values()].map(([firstPath]) => firstPath);
+  const lineLabels = linePaths.length > 1 ? addLineLabels(layout, linePaths, LINE_LABEL_OPTIONS) : [];
+  // No name may cover a ride.
+  for (const point of paths.flatMap((path) => path.parts.flat())) layout.reserveMarker(point, 1);
   const pinLabels = pins
     .filter((pin) => pin.label)
     .sort((left, right) => Number(left.kind === "transfer") - Number(right.kind === "transfer"))
     .flatMap((pin) => layout.addMarkerLabel(pin.label, pin, PIN_RADIUS) ?? []);
-  const lineLabels = addLineLabels(layout, paths);
-  // Background labels must not cover a ride.
-  for (const point of paths.flatMap((path) => path.parts.flat()))
-    layout.reserveMarker(point, MINOR_STOP_RADIUS);
+  for (const point of nearbyStops) layout.reserveMarker(point, MINOR_STOP_RADIUS);
   const nearbyLabels = [
     ...addStopLabels(layout, nearbyStops, MINOR_STOP_RADIUS),
     ...(network && !hasNearbyStops ? addLandmarkLabels(layout, network, camera) : []),

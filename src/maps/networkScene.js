@@ -12,8 +12,9 @@ const MIN_NAME_SPACING = 70;
 const SMALL_NETWORK_STOP_COUNT = 30;
 /** With more lines than this in view, a label could not show which line it names. */
 const MAX_LABELLED_PATH_COUNT = 85;
-const MAX_LINE_LABEL_COUNT = 18;
-const LINE_LABEL_MARGIN = 12;
+const LINE_LABEL_OPTIONS = { maxCount: 18, margin: 12 };
+/** At street level, most of the room is for stop names. */
+const STREET_LINE_LABEL_OPTIONS = { maxCount: 7, margin: 3 };
 const LINE_LABEL_FRACTIONS = [0.5, 0.3, 0.7, 0.1, 0.9];
 const LANDMARK_LABEL_MARGIN = 18;
 const TAP_RADIUS = 22;
@@ -33,7 +34,6 @@ export function isStreetLevel(network, camera) {
 
 /** Returns a label for each of `stops` whose name fits. */
 export function addStopLabels(layout, stops, radius) {
-  for (const point of stops) layout.reserveMarker(point, radius);
   return stops.flatMap((point) => {
     const label = layout.addMarkerLabel(formatName(point.stop.name), point, radius);
     return label ? [{ ...label, stop: point.stop }] : [];
@@ -49,16 +49,16 @@ export function addLandmarkLabels(layout, network, camera) {
 }
 
 /** Returns a label on the longest visible part of each of `paths` that has room for one. */
-export function addLineLabels(layout, paths) {
+export function addLineLabels(layout, paths, { maxCount, margin } = LINE_LABEL_OPTIONS) {
   const labels = [];
   for (const { line, parts } of paths) {
-    if (labels.length === MAX_LINE_LABEL_COUNT) break;
+    if (labels.length === maxCount) break;
     const points = parts.reduce((longest, part) => (part.length > longest.length ? part : longest));
     const candidates = LINE_LABEL_FRACTIONS.map((fraction) => {
       const offset = fraction * (points.length - 1);
       return interpolatePoint(points[Math.floor(offset)], points[Math.ceil(offset)], offset % 1);
     });
-    const label = layout.addCenteredLabel(formatLineName(line), candidates, LINE_LABEL_MARGIN);
+    const label = layout.addCenteredLabel(formatLineName(line), candidates, margin);
     if (label) labels.push({ ...label, line });
   }
   return labels;
@@ -83,12 +83,14 @@ export function buildNetworkScene(network, { camera, viewport, textScale, riderP
   reservedBounds.forEach(layout.reserveBounds);
   const riderMarker = riderPoint && transformPoint(camera, riderPoint);
   if (riderMarker) layout.reserveMarker(riderMarker, RIDER_RADIUS);
-  const nameLabels = hasNames
-    ? addStopLabels(layout, stops, stopRadius)
-    : addLandmarkLabels(layout, network, camera);
-  const lineLabels =
-    paths.length > MAX_LABELLED_PATH_COUNT ? [] : addLineLabels(layout, [...paths].reverse());
-  const labels = [...nameLabels, ...lineLabels];
+  if (hasNames) stops.forEach((point) => layout.reserveMarker(point, stopRadius));
+  const labelledPaths = paths.length > MAX_LABELLED_PATH_COUNT ? [] : [...paths].reverse();
+  const labels = hasNames
+    ? [
+        ...addLineLabels(layout, labelledPaths, STREET_LINE_LABEL_OPTIONS),
+        ...addStopLabels(layout, stops, stopRadius),
+      ]
+    : [...addLandmarkLabels(layout, network, camera), ...addLineLabels(layout, labelledPaths)];
   return { paths, stops, labels, riderPoint: riderMarker, stopRadius, lineWidth: hasNames ? 4 : 2 };
 }
 

@@ -7,6 +7,8 @@ import { MAP_COLORS } from "../../theme/mapColors.js";
 import { MAX_BAR_FONT_SCALE } from "../../theme/typography.js";
 import { AppText } from "../AppText.js";
 
+const FLEX_ALIGNMENTS = { left: "flex-start", center: "center", right: "flex-end" };
+
 export function useLabelTextScale() {
   return Math.min(useWindowDimensions().fontScale, MAX_BAR_FONT_SCALE);
 }
@@ -22,17 +24,20 @@ export function MapLabel({ label, ...viewProps }) {
   const { color, textColor } = getLabelColors(label);
   return (
     <View
-      style={[styles.bounds, { left, top, width: right - left, alignItems: label.alignment }]}
+      style={[
+        styles.bounds,
+        { left, top, width: right - left, alignItems: FLEX_ALIGNMENTS[label.alignment] },
+      ]}
       {...viewProps}
     >
       <AppText
         variant="small"
         color={textColor}
-        numberOfLines={1}
+        numberOfLines={label.rows.length}
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        style={[styles.text, { backgroundColor: color }]}
+        style={[styles.text, { backgroundColor: color, textAlign: label.alignment }]}
       >
-        {label.text}
+        {label.rows.join("\n")}
       </AppText>
     </View>
   );
