@@ -22,7 +22,7 @@ const script = outputFiles[0].text;
 const contentSecurityPolicy = [
   "default-src 'none'",
   `script-src 'sha256-${createHash("sha256").update(script).digest("base64")}' 'wasm-unsafe-eval'`,
-  "img-src blob: data:",
+  "img-src data:",
   "font-src data:",
   "style-src 'unsafe-inline'",
   "base-uri 'none'",

@@ -11,5 +11,6 @@ export function useMapInstall(systemId, asset) {
   const task = useProgressTask((_input, options) =>
     installMap(context, { ...options, systemId, asset, onChannelChange: setRendererChannel }),
   );
-  return { ...task, rendererChannel };
+  // Deleting a map in the manager cancels its render.
+  return { ...task, error: task.error?.code === "CANCELLED" ? null : task.error, rendererChannel };
 }

@@ -2,6 +2,7 @@
 import { fromBase64, toBase64 } from "@exodus/bytes/base64.js";
 import { MAX_MAP_PAGE_COUNT, MAX_MAP_PIXEL_COUNT } from "../config/mapLimits.js";
 import { getPageSize, listRenderBlocks } from "../maps/tiles.js";
+import { findMap } from "../store/maps.store.js";
 import { AppError } from "../utils/AppError.js";
 import { throwIfCancelled } from "../utils/cancellation.js";
 import { assertFreeSpace, discardPath } from "./files.service.js";
@@ -55,6 +56,9 @@ async function writeTiles(context, { mapId, pages, channel, onProgress }) {
       block,
       tiles,
     });
+    if (!findMap(context.stores.maps.getState(), mapId)) {
+      throw new AppError("CANCELLED", `map ${mapId} was deleted during its render`);
+    }
     for (const [tileIndex, tile] of tiles.entries()) {
       const bytes = fromBase64(images[tileIndex]);
       await context.adapters.fileSystem.writeFile(getTilePath(mapId, pageIndex, tile), bytes);

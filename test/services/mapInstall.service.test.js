@@ -133,6 +133,15 @@ test("a cancellation during the render leaves nothing", async () => {
   expect(await readState(fixture.context)).toEqual(ABSENT_STATE);
 });
 
+test("deleting a map during its render leaves nothing", async () => {
+  const fixture = await createFixture();
+
+  const install = runInstall(fixture, { appendChunk: () => deleteSystemMaps(fixture.context, "honolulu") });
+
+  await expect(install).rejects.toMatchObject({ code: "CANCELLED" });
+  expect(await readState(fixture.context)).toEqual(ABSENT_STATE);
+});
+
 test("two installs of one map store it once", async () => {
   const fixture = await createFixture();
 

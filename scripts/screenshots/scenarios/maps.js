@@ -43,11 +43,11 @@ export async function runScenario(driver) {
   await pressButton(/^Open TheBus/);
   await findText("1×").waitFor();
   await saveScreenshot("system-1x");
+  if (await getButton("Next page").isVisible()) await pressButton("Next page");
   await pressButton("Zoom in", 3);
   await findText("6×").waitFor();
-  await saveScreenshot("system-6x");
   await dragMap(-120, 60);
-  await saveScreenshot("system-6x-panned");
+  await saveScreenshot("system-6x");
 
   await driver.openRoute(getStopPath({ stopId: feed.stopIds.downtown }));
   await page.getByRole("img", { name: "Map of the stop" }).scrollIntoViewIfNeeded();
