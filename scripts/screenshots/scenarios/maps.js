@@ -46,8 +46,9 @@ export async function runScenario(driver) {
   if (await getButton("Next page").isVisible()) await pressButton("Next page");
   await pressButton("Zoom in", 3);
   await findText("6×").waitFor();
-  await dragMap(-120, 60);
   await saveScreenshot("system-6x");
+  await dragMap(-120, 60);
+  await saveScreenshot("system-6x-panned");
 
   await driver.openRoute(getStopPath({ stopId: feed.stopIds.downtown }));
   await page.getByRole("img", { name: "Map of the stop" }).scrollIntoViewIfNeeded();
