@@ -45,10 +45,7 @@ export function StopSearchList({
   function renderItem({ item, index }) {
     if (item.type === "heading") return <SectionHeading title={t(item.titleKey)} style={styles.heading} />;
     return (
-      <CardSegment
-        isFirst={!items[index - 1]?.stop}
-        isLast={!items[index + 1]?.stop}
-      >
+      <CardSegment isFirst={!items[index - 1]?.stop} isLast={!items[index + 1]?.stop}>
         {item.type === "landmark" ? (
           <LandmarkRow item={item} onSelect={onSelectLandmark} />
         ) : (
@@ -58,13 +55,14 @@ export function StopSearchList({
     );
   }
 
+  // FlashList throws on a late layout event of a removed row (Shopify/flash-list#2291), so each search has its own list.
   return (
     <ScreenList
+      key={`${modes} ${searchText}`}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
-      scrollResetKey={`${modes} ${searchText}`}
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
