@@ -1,6 +1,7 @@
 /**
- * The itinerary that the rider opened last: `{ openSchedule, itinerary, origin, destination, route }`. Its indexes
- * belong to `openSchedule`, which it keeps across a sync. It may hold the rider's position, so it stays in memory.
+ * The itinerary that the rider opened last: `{ openSchedule, itinerary, origin, destination, route, openedAt }`.
+ * Its indexes belong to `openSchedule`, which it keeps across a sync. It may hold the rider's position, so it is
+ * never stored.
  */
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";

@@ -70,7 +70,10 @@ export function describeItinerary({ t, isMetric }, schedule, itinerary, nowAt) {
   const dates = formatDates(t, timezone, itinerary, nowAt);
   const details = [
     hasRide ? t("planner.transfers", { count: transferCount }) : t("planner.walkOnly"),
-    walkDistanceM > 0 && t("planner.walkTotal", { distance: formatDistance(t, walkDistanceM, isMetric) }),
+    walkDistanceM > 0 &&
+      t(hasRide ? "planner.walkTotal" : "planner.straightLine", {
+        distance: formatDistance(t, walkDistanceM, isMetric),
+      }),
   ];
   const times = t("planner.times", {
     departure: describeTime(t, timezone, departureAt, isDepartureApproximate),

@@ -83,6 +83,16 @@ test("stays unchanged during the ride", async () => {
   await advanceClock(adapters, 25 * 60_000);
 
   expect(screen.getByLabelText(/^Leave 7:10 AM, arrive 8:03 AM/)).toBeOnTheScreen();
+  expect(screen.queryByText("Already left")).not.toBeOnTheScreen();
+});
+
+test("marks an itinerary that had left when it was opened", async () => {
+  await renderSearch({ feed: { stops: feed.stops, trips: [buildTrip("1", "A 06:50, Z 07:30")] } });
+  await pressControl("radio", "Arrive by");
+
+  await openFirstItinerary();
+
+  expect(screen.getByText("Already left")).toBeOnTheScreen();
 });
 
 test("can be opened again from the Route tab during the ride", async () => {

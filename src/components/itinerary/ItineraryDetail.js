@@ -22,15 +22,20 @@ import { ItineraryMap } from "./ItineraryMap.js";
 import { ItinerarySummary } from "./ItinerarySummary.js";
 import { LegList } from "./LegList.js";
 
-function SummaryCard({ itinerary }) {
+/** An itinerary that leaves after `openedAt` is not marked as missed, because the rider may be following it. */
+function SummaryCard({ itinerary, openedAt }) {
+  const nowAt = useNow();
+  const hasStarted = openedAt <= itinerary.departureAt && itinerary.departureAt < nowAt;
   return (
     <RowCard>
-      <ItinerarySummary itinerary={itinerary} nowAt={useNow()} />
+      <ItinerarySummary itinerary={itinerary} nowAt={nowAt} hasStatus={!hasStarted} />
     </RowCard>
   );
 }
 
-export function ItineraryDetail({ snapshot: { openSchedule, itinerary, origin, destination, route } }) {
+export function ItineraryDetail({
+  snapshot: { openSchedule, itinerary, origin, destination, route, openedAt },
+}) {
   const { t } = useLocale();
   const isScheduleReplaced = useActiveInstalledSystem()?.current.fileName !== openSchedule.fileName;
   const [isAlarmSheetOpen, setIsAlarmSheetOpen] = useState(false);
@@ -53,7 +58,7 @@ export function ItineraryDetail({ snapshot: { openSchedule, itinerary, origin, d
           <ExpiryNote />
         )}
         <AlarmBanner />
-        <SummaryCard itinerary={itinerary} />
+        <SummaryCard itinerary={itinerary} openedAt={openedAt} />
         <AdvisoryNotes
           stops={transitLegs.flatMap((leg) => [leg.fromStop, leg.toStop])}
           lines={transitLegs.map((leg) => leg.line)}

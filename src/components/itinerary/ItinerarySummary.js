@@ -30,7 +30,7 @@ function WalkBadge({ leg }) {
 
 function LegBadges({ legs }) {
   return (
-    <WrapRow gap={2} style={styles.main}>
+    <WrapRow gap={2}>
       {legs.map((leg, index) => (
         <Fragment key={index}>
           {index > 0 && <Icon name={leg.isContinuation ? "link" : "chevron-forward"} size={13} />}
@@ -41,7 +41,7 @@ function LegBadges({ legs }) {
   );
 }
 
-export function ItinerarySummary({ itinerary, nowAt, onPress }) {
+export function ItinerarySummary({ itinerary, nowAt, hasStatus = true, onPress }) {
   const schedule = useSchedule();
   const { duration, status, dates, details, label } = describeItinerary(
     useLocale(),
@@ -50,7 +50,7 @@ export function ItinerarySummary({ itinerary, nowAt, onPress }) {
     nowAt,
   );
   const { isDepartureApproximate, isArrivalApproximate } = getApproximateFlags(schedule, itinerary);
-  const isMissed = getMissedReason(itinerary, nowAt) !== null;
+  const isMissed = hasStatus && getMissedReason(itinerary, nowAt) !== null;
   const isDimmed = isMissed && Boolean(onPress);
   const color = isDimmed ? COLORS.textSubtle : COLORS.text;
   const Container = onPress ? Touchable : View;
@@ -80,7 +80,7 @@ export function ItinerarySummary({ itinerary, nowAt, onPress }) {
           <Pill key={date} tone="info" label={date} />
         ))}
         {isMissed && <Pill tone="error" label={status} />}
-        {!isMissed && status && (
+        {hasStatus && !isMissed && status && (
           <AppText variant="captionStrong" color={COLORS.primaryText}>
             {status}
           </AppText>

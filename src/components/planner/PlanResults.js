@@ -58,7 +58,14 @@ export function PlanResults({ form, request }) {
   function openResult(itinerary) {
     const { origin, destination } = result.request;
     const { from, to, modes } = form;
-    openItinerary({ openSchedule, itinerary, origin, destination, route: { from, to, modes } });
+    openItinerary({
+      openSchedule,
+      itinerary,
+      origin,
+      destination,
+      route: { from, to, modes },
+      openedAt: nowAt,
+    });
   }
 
   // Rows keep the previous minute until its results are replaced, so that none flashes "Already left".
