@@ -1,6 +1,5 @@
 /** A virtualized list with the page's gutter. */
 import { FlashList } from "@shopify/flash-list";
-import { useEffect, useRef } from "react";
 import { StyleSheet } from "react-native";
 import { SPACING } from "../theme/layout.js";
 
@@ -9,13 +8,10 @@ const CONTENT_POSITION = { disabled: true };
 
 /** Takes FlashList's props. The list returns to its top when `scrollResetKey` changes. */
 export function ScreenList({ scrollResetKey, ...listProps }) {
-  const listRef = useRef(null);
-  useEffect(() => {
-    listRef.current.scrollToOffset({ offset: 0, animated: false });
-  }, [scrollResetKey]);
+  // A new list replaces a scroll: FlashList throws on a late layout event of a row that a search has removed.
   return (
     <FlashList
-      ref={listRef}
+      key={scrollResetKey}
       contentContainerStyle={styles.content}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"

@@ -55,10 +55,9 @@ export function StopSearchList({
     );
   }
 
-  // FlashList throws on a late layout event of a removed row (Shopify/flash-list#2291), so each search has its own list.
   return (
     <ScreenList
-      key={`${modes} ${searchText}`}
+      scrollResetKey={`${modes} ${searchText}`}
       data={items}
       renderItem={renderItem}
       keyExtractor={(item) => item.key}
