@@ -1,21 +1,64 @@
-/** The Stops tab: a search box above the list of stops. */
+/** The Stops tab: a search box and the Nearest button, above the list of stops or the nearest ones. */
 import { useDeferredValue, useState } from "react";
+import { Keyboard, StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useLocationRequest } from "../../hooks/useLocationRequest.js";
+import { SPACING } from "../../theme/layout.js";
+import { Button } from "../Button.js";
 import { ModeSwitch } from "../ModeSwitch.js";
+import { NearestPanel } from "../nearest/NearestPanel.js";
 import { Screen, ScreenControls } from "../Screen.js";
 import { SearchField } from "../SearchField.js";
+import { WrapRow } from "../WrapRow.js";
 import { StopList } from "./StopList.js";
 
 export function StopBrowser() {
   const { t } = useLocale();
   const [searchText, setSearchText] = useState("");
   const deferredSearchText = useDeferredValue(searchText);
+  const { request, startRequest, clearRequest } = useLocationRequest();
+
+  function changeSearchText(text) {
+    clearRequest();
+    setSearchText(text);
+  }
+
+  function showNearest() {
+    Keyboard.dismiss();
+    setSearchText("");
+    startRequest();
+  }
+
   return (
     <Screen kind="tab" title={t("stops.title")} action={<ModeSwitch />}>
       <ScreenControls>
-        <SearchField label={t("stops.search")} value={searchText} onChangeText={setSearchText} />
+        <WrapRow gap={SPACING.sm}>
+          <SearchField
+            label={t("stops.search")}
+            value={searchText}
+            onChangeText={changeSearchText}
+            style={styles.searchField}
+          />
+          <Button
+            variant="primary"
+            icon="locate"
+            label={t("nearest.button")}
+            onPress={showNearest}
+            style={styles.button}
+          />
+        </WrapRow>
       </ScreenControls>
-      <StopList searchText={deferredSearchText} />
+      {request ? (
+        <NearestPanel request={request} onRefresh={startRequest} onClose={clearRequest} />
+      ) : (
+        <StopList searchText={deferredSearchText} />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  // The field takes the spare width of a shared row. The button fills a row of its own after a wrap.
+  searchField: { flexGrow: 1000, flexBasis: 220 },
+  button: { flexGrow: 1 },
+});
