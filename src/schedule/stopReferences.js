@@ -28,11 +28,14 @@ export function createStopReference({ id, code, name, lat, lon }) {
 /**
  * Returns the root stop with the reference's id, else the nearest with its code, else null. Either must be within
  * 500 m of the saved position. The name is never matched, because the opposite curb often has the same one.
+ * A match that passes `isServed` precedes one that does not, because a feed can hold a stop and its replacement.
  */
-export function resolveStopReference(schedule, reference) {
+export function resolveStopReference(schedule, reference, isServed = () => true) {
   const codeMatches = (getStopsByCode(schedule).get(reference.code) ?? [])
     .map((stop) => schedule.stops[stop.rootIndex])
     .sort((left, right) => getDistanceM(reference, left) - getDistanceM(reference, right));
-  const candidates = [findRootStop(schedule, reference.id), ...codeMatches];
-  return candidates.find((stop) => stop && getDistanceM(reference, stop) <= MAX_MOVE_DISTANCE_M) ?? null;
+  const matches = [findRootStop(schedule, reference.id), ...codeMatches].filter(
+    (stop) => stop && getDistanceM(reference, stop) <= MAX_MOVE_DISTANCE_M,
+  );
+  return matches.find(isServed) ?? matches[0] ?? null;
 }

@@ -1,0 +1,61 @@
+/** The list of favorites with their next departures. */
+import { FlatList, StyleSheet, View } from "react-native";
+import { useFavoriteRows } from "../../hooks/useFavoriteRows.js";
+import { useLocale } from "../../hooks/useLocale.js";
+import { useNow } from "../../hooks/useNow.js";
+import { SPACING } from "../../theme/layout.js";
+import { ApproximateNote } from "../ApproximateNote.js";
+import { CardSegment } from "../Card.js";
+import { SectionHeading } from "../SectionHeading.js";
+import { ExpiryNote } from "../sync/ExpiryNote.js";
+import { FavoriteRow } from "./FavoriteRow.js";
+import { SwipeableRow } from "./SwipeableRow.js";
+
+export function FavoriteList({ favorites, isEditing, onRename, onDelete }) {
+  const { t } = useLocale();
+  const nowAt = useNow();
+  const rows = useFavoriteRows({ favorites, at: nowAt });
+
+  function renderRow({ item: row }) {
+    const { favorite } = row;
+    const deleteFavorite = () => onDelete(favorite);
+    return (
+      <View style={styles.card}>
+        <CardSegment isFirst isLast>
+          <SwipeableRow onDelete={deleteFavorite}>
+            <FavoriteRow
+              row={row}
+              nowAt={nowAt}
+              isEditing={isEditing}
+              onRename={() => onRename(favorite)}
+              onDelete={deleteFavorite}
+            />
+          </SwipeableRow>
+        </CardSegment>
+      </View>
+    );
+  }
+
+  // A recycling list would give a row the swipe offset of a deleted one.
+  return (
+    <FlatList
+      contentContainerStyle={styles.content}
+      data={rows}
+      renderItem={renderRow}
+      keyExtractor={(row) => row.favorite.id}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <ExpiryNote />
+          <SectionHeading title={t("common.scheduled")} />
+        </View>
+      }
+      ListFooterComponent={<ApproximateNote times={rows.flatMap((row) => row.departures)} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  header: { gap: SPACING.md, paddingBottom: SPACING.sm },
+  card: { paddingBottom: SPACING.md },
+});

@@ -1,0 +1,37 @@
+/** References to lines in rider data. They outlive a sync, which may change or reuse line ids. */
+import * as v from "valibot";
+import { MODES } from "./listings.js";
+
+export const LINE_REFERENCE_SCHEMA = v.object({
+  id: v.string(),
+  shortName: v.string(),
+  longName: v.string(),
+  mode: v.picklist(MODES),
+});
+
+export function createLineReference({ id, shortName, longName, mode }) {
+  return { id, shortName, longName, mode };
+}
+
+function getNameKey({ id, shortName, longName }) {
+  return (shortName || longName || id).toUpperCase();
+}
+
+/**
+ * Returns the line of the reference's mode and badge name, or null. Among several, the id decides and then the long
+ * name. An id alone never matches: a renumbered line must keep both its id and its long name.
+ */
+export function resolveLineReference({ lines }, reference) {
+  const nameKey = getNameKey(reference);
+  const hasId = (line) => line.id === reference.id;
+  const hasLongName = (line) => line.longName !== "" && line.longName === reference.longName;
+  const modeLines = lines.filter((line) => line.mode === reference.mode);
+  const nameMatches = modeLines.filter((line) => getNameKey(line) === nameKey);
+  const matchLists = [
+    nameMatches.filter(hasId),
+    nameMatches.filter(hasLongName),
+    nameMatches,
+    modeLines.filter((line) => hasId(line) && hasLongName(line)),
+  ];
+  return matchLists.find((matches) => matches.length === 1)?.[0] ?? null;
+}
