@@ -1,5 +1,6 @@
 /** The open schedule's map geometry. It loads after the first render, so it never delays a screen's times. */
 import { useQuery } from "@tanstack/react-query";
+import { createNetworkBuilder } from "../maps/networkGeometry.js";
 import { buildRidePath } from "../maps/ridePath.js";
 import { loadNetwork, loadRidePaths } from "../services/mapGeometry.service.js";
 import { useAppContext } from "./useAppContext.js";
@@ -15,13 +16,27 @@ export function useNetworkQuery(mode) {
   const day = useCurrentDay();
   const key = `${openSchedule.fileName} ${mode}`;
   return useQuery({
-    queryKey: ["mapNetwork", key, day],
+    queryKey: ["mapNetwork", openSchedule.fileName, mode, day],
     queryFn: async () => ({ key, ...(await loadNetwork(context, openSchedule, { mode, day })) }),
     // The map stays in position while it reloads at midnight.
     placeholderData: (previous) => (previous?.key === key ? previous : undefined),
     staleTime: Infinity,
     gcTime: NETWORK_CACHE_DURATION_MS,
   });
+}
+
+/** Returns the network behind a mini map. Until the shapes load, or if they cannot, it has only the stops. */
+export function useBackgroundNetwork(mode) {
+  const { schedule, fileName } = useOpenSchedule();
+  const day = useCurrentDay();
+  const { data: network } = useNetworkQuery(mode);
+  const { data: stopNetwork } = useQuery({
+    queryKey: ["mapStops", fileName, mode, day],
+    queryFn: () => createNetworkBuilder(schedule, { mode, day }).buildNetwork(),
+    enabled: !network,
+    staleTime: Infinity,
+  });
+  return network ?? stopNetwork;
 }
 
 /** Returns the path of each of `rides`. Until the shapes load, or if they cannot, it runs from stop to stop. */

@@ -7,7 +7,6 @@ import {
   addLandmarkLabels,
   addLineLabels,
   addStopLabels,
-  isStreetLevel,
   listVisiblePaths,
   listVisibleStops,
 } from "./networkScene.js";
@@ -57,7 +56,7 @@ export function buildMiniMapScene(schedule, content, { network, viewport, textSc
     polylines: [createPolyline(points)],
   }));
   const paths = listVisiblePaths(rideLines, camera, viewport);
-  const hasNearbyStops = network && paths.length === 0 && isStreetLevel(network, camera);
+  const hasNearbyStops = network && paths.length === 0 && camera.scale === FRAME_OPTIONS.maxScale;
   const nearbyStops = (hasNearbyStops ? listVisibleStops(network, camera, viewport) : []).filter((point) =>
     pins.every((pin) => getPointDistance(pin, point) > PIN_RADIUS),
   );

@@ -28,7 +28,7 @@ export function listVisibleStops(network, camera, viewport) {
     .map((point) => ({ stop: point.stop, ...transformPoint(camera, point) }));
 }
 
-export function isStreetLevel(network, camera) {
+function isStreetLevel(network, camera) {
   return network.stopSpacingM * camera.scale >= MIN_NAME_SPACING;
 }
 

@@ -1,5 +1,5 @@
 // Tests which renderer the map of Stop detail uses.
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { View } from "react-native";
 import { setOnline } from "../support/screenActions.js";
 import { buildTrips, renderStop } from "../support/stopScreen.js";
@@ -15,6 +15,21 @@ test("without a street map, the pin is drawn over the network", async () => {
 
   expect(screen.getByTestId("map-pin")).toBeOnTheScreen();
   expect(await screen.findByTestId("map-background")).toBeOnTheScreen();
+});
+
+test("nearby stops are drawn even if the shapes cannot be read", async () => {
+  const stops = [{ id: "A" }, { id: "B", name: "Next Corner", lat: 21.301, lon: -157.851 }];
+  const { adapters } = await renderStop({
+    feed: { ...feed, stops },
+    adapters: { views: { StreetMap: FakeStreetMap } },
+  });
+  await adapters.fileSystem.deletePath("schedules");
+
+  await setOnline(adapters, false);
+
+  const map = within(screen.getByLabelText("Map of the stop and its surroundings"));
+  expect(await map.findByText("Next Corner", { includeHiddenElements: true })).toBeOnTheScreen();
+  expect(map.queryByTestId("map-background")).toBeNull();
 });
 
 test("the street map shows the pin only while the device is online", async () => {

@@ -1,5 +1,5 @@
 /** A mini map that needs no tiles: the pins and paths over a faint drawing of the network. */
-import { useNetworkQuery } from "../../hooks/useMapGeometry.js";
+import { useBackgroundNetwork } from "../../hooks/useMapGeometry.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { buildMiniMapScene, MINOR_STOP_RADIUS, PIN_RADIUS } from "../../maps/miniMapScene.js";
 import { COLORS } from "../../theme/colors.js";
@@ -10,7 +10,7 @@ import { MapLabel, useLabelTextScale } from "./MapLabel.js";
 export function DrawnMiniMap({ mode, content, viewport }) {
   const schedule = useSchedule();
   const textScale = useLabelTextScale();
-  const { data: network } = useNetworkQuery(mode);
+  const network = useBackgroundNetwork(mode);
   const scene = buildMiniMapScene(schedule, content, { network, viewport, textScale });
   return (
     <>
