@@ -65,7 +65,7 @@ export function describeItinerary({ t, isMetric }, schedule, itinerary, nowAt) {
   const { isDepartureApproximate, isArrivalApproximate } = getApproximateFlags(schedule, itinerary);
   const lineNames = listTransitLegs(itinerary).map((leg) => formatLineName(leg.line));
   const hasRide = lineNames.length > 0;
-  const duration = hasRide ? formatClockDuration(t, itinerary) : formatWalkDuration(t, itinerary);
+  const duration = formatClockDuration(t, itinerary);
   const status = formatLeaveStatus(t, itinerary, nowAt);
   const dates = formatDates(t, timezone, itinerary, nowAt);
   const details = [

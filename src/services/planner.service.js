@@ -71,15 +71,21 @@ function runSearch(schedule, request, preset, limit) {
   return itineraries.filter(isWithinWalkLimit).slice(0, limit).map(removeEmptyWalks);
 }
 
+function getWalkTimes({ timing, at }, durationMs) {
+  const departureAt = timing === "arriveBy" ? at - durationMs : at;
+  return { departureAt, arrivalAt: departureAt + durationMs };
+}
+
 /** Returns the direct walk as an itinerary if it is short enough and faster than all of `itineraries`, else null. */
 function findWalkItinerary(request, itineraries) {
-  const { origin, destination, timing, at, walkingSpeedMps } = request;
+  const { origin, destination, walkingSpeedMps } = request;
   const distanceM = getDistanceM(origin.position, destination.position);
   if (distanceM > MAX_DIRECT_WALK_M) return null;
   const durationMs = getWalkDurationSec(distanceM, walkingSpeedMps) * MS_PER_SECOND;
-  const departureAt = timing === "arriveBy" ? at - durationMs : at;
-  const times = { departureAt, arrivalAt: departureAt + durationMs };
-  if (itineraries.some((itinerary) => getTimeSavingMs(request, times, itinerary) <= 0)) return null;
+  const exactTimes = getWalkTimes(request, durationMs);
+  if (itineraries.some((itinerary) => getTimeSavingMs(request, exactTimes, itinerary) <= 0)) return null;
+  // Whole minutes make the displayed times agree with the displayed duration.
+  const times = getWalkTimes(request, Math.ceil(durationMs / MS_PER_MINUTE) * MS_PER_MINUTE);
   const leg = { type: "walk", fromStop: origin.stop, toStop: destination.stop, ...times, distanceM };
   return { ...times, transferCount: 0, walkDistanceM: distanceM, legs: [leg] };
 }

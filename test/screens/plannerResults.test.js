@@ -52,7 +52,7 @@ test("lists a quicker walk first", async () => {
   });
 
   expect((await findItineraryLabels())[0]).toBe(
-    "Leave 7:00 AM, arrive about 7:07 AM, 8 min, Quicker on foot, 0.4 mi in a straight line, Leave now",
+    "Leave 7:00 AM, arrive about 7:08 AM, 8 min, Quicker on foot, 0.4 mi in a straight line, Leave now",
   );
 });
 

@@ -123,7 +123,7 @@ describe("main list and more ways to go", () => {
 
 describe("direct walk", () => {
   test.each([
-    [1490, "08:30", ["walk arrives 01-11 08:19"]],
+    [1490, "08:30", ["walk arrives 01-11 08:20"]],
     [1490, "08:15", undefined],
     [1510, "08:30", undefined],
   ])(
@@ -152,7 +152,7 @@ describe("direct walk", () => {
       trips: [buildTrip("1", "SOUTH 08:10, NORTH 08:12"), buildTrip("2", "Z 05:00, A 05:05")],
     };
 
-    expect(await planFeed(feed)).toEqual({ walkItinerary: ["walk arrives 01-11 08:06"] });
+    expect(await planFeed(feed)).toEqual({ walkItinerary: ["walk arrives 01-11 08:07"] });
   });
 });
 
