@@ -1,5 +1,5 @@
 /** The active alarm of any system, with Cancel. From the alarm time until the arrival it says to get ready. */
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useActiveAlarm, useCancelAlarm } from "../../hooks/useAlarm.js";
 import { useHasElapsed } from "../../hooks/useHasElapsed.js";
 import { useLocale } from "../../hooks/useLocale.js";
@@ -13,6 +13,7 @@ import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { Icon } from "../Icon.js";
+import { WrapRow } from "../WrapRow.js";
 
 /** Returns the alarm's summary, with its system's name if another system is active. */
 function useAlarmSummary({ systemId, itinerarySummary: summary }) {
@@ -34,25 +35,25 @@ function ActiveAlarmCard({ alarm }) {
   const fireTime = formatAlarmTime(t, timezone, fireAt, nowAt);
   return (
     <Card style={[styles.card, { backgroundColor: background, borderColor: border }]}>
-      <Icon name="alarm" size={24} color={text} />
-      <View accessible aria-live="polite" style={styles.texts}>
-        <AppText variant="heading" color={text}>
+      <WrapRow gap={SPACING.sm} style={styles.header}>
+        <Icon name="alarm" size={24} color={text} />
+        <AppText variant="heading" color={text} aria-live="polite" style={styles.title}>
           {isDue ? t("alarm.getReady") : t("alarm.banner.title", { time: fireTime })}
         </AppText>
-        <AppText variant="captionStrong" color={text}>
-          {t("alarm.banner.arrival", { stopName, time: formatTime(t, timezone, arrivalAt) })}
-        </AppText>
-        <AppText variant="caption" color={text}>
-          {summary}
-        </AppText>
-      </View>
-      <Button
-        variant="outlined"
-        label={t(isDue ? "alarm.banner.dismiss" : "common.cancel")}
-        aria-label={t(isDue ? "alarm.banner.dismissLabel" : "alarm.banner.cancelLabel")}
-        disabled={isPending}
-        onPress={() => cancelAlarm()}
-      />
+        <Button
+          variant="outlined"
+          label={t(isDue ? "alarm.banner.dismiss" : "common.cancel")}
+          aria-label={t(isDue ? "alarm.banner.dismissLabel" : "alarm.banner.cancelLabel")}
+          disabled={isPending}
+          onPress={() => cancelAlarm()}
+        />
+      </WrapRow>
+      <AppText variant="captionStrong" color={text}>
+        {t("alarm.banner.arrival", { stopName, time: formatTime(t, timezone, arrivalAt) })}
+      </AppText>
+      <AppText variant="caption" color={text}>
+        {summary}
+      </AppText>
     </Card>
   );
 }
@@ -63,12 +64,7 @@ export function AlarmBanner() {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: "row",
-    flexWrap: "wrap",
-    alignItems: "center",
-    justifyContent: "flex-end",
-    padding: SPACING.md,
-  },
-  texts: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  card: { gap: 2, padding: SPACING.md },
+  header: { justifyContent: "flex-end" },
+  title: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
 });

@@ -54,7 +54,6 @@ export function AlarmForm({ initialTargets, initialIndex, onClose }) {
       <AlarmTargetPicker targets={targets} selectedIndex={targetIndex} onChange={setTargetIndex} />
       <LeadTimePicker leadMin={leadMin} onChange={setLeadMin} />
       <FireTimeSummary fireAt={fireAt} isTooLate={isTooLate} />
-      <AlarmHints />
       {error && <AlarmErrorNote error={error} />}
       <WrapRow gap={SPACING.sm}>
         <Button
@@ -72,6 +71,7 @@ export function AlarmForm({ initialTargets, initialIndex, onClose }) {
           style={styles.button}
         />
       </WrapRow>
+      <AlarmHints />
       {dialog?.kind === "replace" && (
         <ReplaceAlarmDialog alarm={dialog.alarm} onConfirm={submitAlarm} onCancel={closeDialog} />
       )}

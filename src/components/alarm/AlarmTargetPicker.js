@@ -9,11 +9,12 @@ import { Button } from "../Button.js";
 import { RowCard } from "../Card.js";
 import { Icon } from "../Icon.js";
 import { ListRow } from "../ListRow.js";
+import { TimeText } from "../TimeText.js";
 
 /** A longer list would push Set off the screen, so it shows only the selected stop until it is expanded. */
 const MAX_LISTED_TARGET_COUNT = 4;
 
-function TargetRow({ target: { arrivalAt, stopName, summary }, icon, ...rowProps }) {
+function TargetRow({ target: { arrivalAt, stopName, summary }, previousTarget, icon, ...rowProps }) {
   const { t } = useLocale();
   const time = formatTime(t, useSchedule().feed.timezone, arrivalAt);
   return (
@@ -22,7 +23,8 @@ function TargetRow({ target: { arrivalAt, stopName, summary }, icon, ...rowProps
       aria-label={t("alarm.targetLabel", { stopName, summary, time })}
       leading={<Icon name={icon} size={22} color={COLORS.primary} />}
       title={stopName}
-      subtitle={t("alarm.targetDetails", { summary, time })}
+      subtitle={summary === previousTarget?.summary ? null : summary}
+      trailing={<TimeText at={arrivalAt} variant="label" />}
       {...rowProps}
     />
   );
@@ -57,6 +59,7 @@ export function AlarmTargetPicker({ targets, selectedIndex, onChange }) {
             role="radio"
             aria-checked={index === selectedIndex}
             target={target}
+            previousTarget={targets[index - 1]}
             icon={index === selectedIndex ? "radio-button-on" : "radio-button-off"}
             onPress={() => selectTarget(index)}
           />
