@@ -1,7 +1,7 @@
-/** The purpose strings, entitlements and alarm sound that the generated iOS project must have. */
+/** The purpose strings, entitlements, backup settings and alarm sound that the generated iOS project must have. */
 import { readdir, readFile } from "node:fs/promises";
 import configPlugins from "expo/config-plugins.js";
-import { SOUND_FILE_NAME } from "./sourceConstants.js";
+import { DATA_DIRECTORY_NAME, SOUND_FILE_NAME } from "./sourceConstants.js";
 
 const { Entitlements, Paths } = configPlugins.IOSConfig;
 
@@ -13,16 +13,27 @@ const EXPECTED_PURPOSE_KEYS = [
 ];
 const EXPECTED_ENTITLEMENTS = ["com.apple.developer.usernotifications.time-sensitive"];
 
-/** Returns each key of an XML property list, with its `text` if the value is a string. */
+/** Returns each key of an XML property list, with its `text` if the value is a string or a boolean. */
 async function readPlistEntries(filePath) {
   const matches = (await readFile(filePath, "utf8")).matchAll(
-    /<key>(.+?)<\/key>\s*(?:<string>(.*?)<\/string>)?/g,
+    /<key>(.+?)<\/key>\s*(?:<string>(.*?)<\/string>|<(true|false)\/>)?/g,
   );
-  return [...matches].map(([, key, text = ""]) => ({ key, text }));
+  return [...matches].map(([, key, text, booleanText]) => ({ key, text: text ?? booleanText ?? "" }));
 }
 
 function listKeys(entries) {
   return entries.map(({ key }) => key);
+}
+
+function listTexts(entries, expectedKey) {
+  return entries.filter(({ key }) => key === expectedKey).map(({ text }) => text);
+}
+
+/** Returns the directories of Documents that the app delegate excludes from backups. */
+function listBackupExclusions(projectDirectory) {
+  const { contents } = Paths.getAppDelegate(projectDirectory);
+  const matches = contents.matchAll(/appendingPathComponent\("(.+?)".+?isExcludedFromBackup = true/gs);
+  return [...matches].map(([, directoryName]) => directoryName);
 }
 
 /** Returns checks like those of `listAndroidChecks`. */
@@ -44,6 +55,16 @@ export async function listIosChecks(projectDirectory) {
       expected: [],
     },
     { title: "iOS entitlements", actual: listKeys(entitlementEntries), expected: EXPECTED_ENTITLEMENTS },
+    {
+      title: "iOS backups include AsyncStorage",
+      actual: listTexts(infoEntries, "RCTAsyncStorageExcludeFromBackup"),
+      expected: ["false"],
+    },
+    {
+      title: "iOS backups exclude the data directory",
+      actual: listBackupExclusions(projectDirectory),
+      expected: [DATA_DIRECTORY_NAME],
+    },
     {
       title: "iOS alarm sound",
       actual: resourceNames.filter((name) => name.endsWith(".wav")),
