@@ -1,6 +1,6 @@
 // A static street map with pins and paths, over react-native-maps.
 import Constants from "expo-constants";
-import { Platform, StyleSheet } from "react-native";
+import { PixelRatio, Platform, StyleSheet } from "react-native";
 import MapView, { Marker, Polyline } from "react-native-maps";
 
 const DASH_PATTERN = [4, 8];
@@ -14,6 +14,12 @@ function convertPosition({ lat, lon }) {
   return { latitude: lat, longitude: lon };
 }
 
+/** Android reads `lineDashPattern` in pixels, although it reads `strokeWidth` in points. */
+function getDashPattern() {
+  const scale = Platform.OS === "android" ? PixelRatio.get() : 1;
+  return DASH_PATTERN.map((length) => length * scale);
+}
+
 export function StreetMap({ southWest, northEast, pins, paths }) {
   const region = {
     latitude: (southWest.lat + northEast.lat) / 2,
@@ -21,8 +27,12 @@ export function StreetMap({ southWest, northEast, pins, paths }) {
     latitudeDelta: northEast.lat - southWest.lat,
     longitudeDelta: northEast.lon - southWest.lon,
   };
+  // On Android an inserted child overwrites the record of the child at its index, which then cannot be removed.
+  // The map therefore remounts when its set of children changes.
+  const childrenKey = [paths.length, ...pins.map(({ color }) => color)].join();
   return (
     <MapView
+      key={childrenKey}
       region={region}
       scrollEnabled={false}
       zoomEnabled={false}
@@ -38,16 +48,11 @@ export function StreetMap({ southWest, northEast, pins, paths }) {
           coordinates={positions.map(convertPosition)}
           strokeColor={color}
           strokeWidth={isDashed ? 3 : 5}
-          lineDashPattern={isDashed ? DASH_PATTERN : undefined}
+          lineDashPattern={isDashed ? getDashPattern() : undefined}
         />
       ))}
       {pins.map(({ position, color, label }, index) => (
-        <Marker
-          key={`${index} ${color}`}
-          coordinate={convertPosition(position)}
-          pinColor={color}
-          title={label}
-        />
+        <Marker key={index} coordinate={convertPosition(position)} pinColor={color} title={label} />
       ))}
     </MapView>
   );
