@@ -1,6 +1,5 @@
 /** The tables of a schedule file, and the checksums that guard their rows. */
-import { crc32 } from "@exodus/bytes/crc.js";
-import { utf8fromStringLoose } from "@exodus/bytes/utf8.js";
+import CRC32 from "crc-32";
 
 /** The file's `PRAGMA user_version`. Increment it with any change to the tables or the sections. */
 export const SCHEMA_VERSION = 1;
@@ -20,7 +19,24 @@ export const CREATE_TABLES_SQL = `
     checksum INTEGER NOT NULL
   );`;
 
+/**
+ * Returns the two sums of the checksum that SQLite uses for its write-ahead log, over `bytes` padded with zeros.
+ * A change to any one word changes them. On Hermes, a CRC of the same bytes is most of the time of opening a schedule.
+ */
+function computeWordSums(bytes) {
+  const wordCount = 2 * Math.ceil(bytes.length / 8);
+  const words = new Int32Array(wordCount);
+  new Uint8Array(words.buffer).set(bytes);
+  let firstSum = 0;
+  let secondSum = 0;
+  for (let index = 0; index < wordCount; index += 2) {
+    firstSum = (firstSum + words[index] + secondSum) | 0;
+    secondSum = (secondSum + words[index + 1] + firstSum) | 0;
+  }
+  return [firstSum, secondSum];
+}
+
 /** Returns a signed 32-bit checksum of a row: the values of its `keys` columns and its `content`. */
 export function computeChecksum(keys, content) {
-  return crc32(utf8fromStringLoose(keys.join())) ^ crc32(content);
+  return CRC32.str([...keys, content.length, ...computeWordSums(content)].join());
 }
