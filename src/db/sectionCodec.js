@@ -1,6 +1,6 @@
 /** Encodes a section as blobs, called parts, each small enough to process without blocking the screen. */
 import { utf8fromStringLoose, utf8toStringLoose } from "@exodus/bytes/utf8.js";
-import { concatenateTypedArrays } from "./sections.js";
+import { concatenateTypedArrays } from "../utils/typedArrays.js";
 
 // Elements are stored in the platform's byte order, which is little-endian on every phone.
 const TYPED_ARRAY_TYPES = { Int8Array, Uint8Array, Int16Array, Int32Array };

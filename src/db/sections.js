@@ -1,4 +1,5 @@
 /** Converts between a schedule and its sections: named flat arrays, each either typed or JSON. */
+import { concatenateTypedArrays } from "../utils/typedArrays.js";
 
 const RECORD_SECTIONS = ["stops", "lines", "services", "headsigns", "transferRules"];
 const PATTERN_COLUMNS = ["stopIndexes", "stopFlags", "stopHeadsignIndexes"];
@@ -13,17 +14,6 @@ const TRIP_COLUMNS = [
   "nextTripIndexes",
   "flags",
 ];
-
-/** Returns the elements of the typed `arrays` in one new array of `ArrayType`. */
-export function concatenateTypedArrays(arrays, ArrayType) {
-  const values = new ArrayType(arrays.reduce((length, array) => length + array.length, 0));
-  let offset = 0;
-  for (const array of arrays) {
-    values.set(array, offset);
-    offset += array.length;
-  }
-  return values;
-}
 
 /** A stored pattern has the length of each column in place of the column. */
 function removePatternColumns(pattern) {

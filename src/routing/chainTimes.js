@@ -8,12 +8,16 @@ import { FORWARD } from "./directions.js";
 /** Returns the offsets of consecutive trips in one array, relative to the start of the first trip. */
 function concatenateOffsets(schedule, tripIndexes, offsets) {
   const { startSecs, profileStarts } = schedule.trips;
-  const chainOffsets = [];
+  const getStopCount = (tripIndex) => getTripPattern(schedule, tripIndex).stopIndexes.length;
+  const chainOffsets = new Int32Array(
+    tripIndexes.reduce((sum, tripIndex) => sum + getStopCount(tripIndex), 0),
+  );
+  let position = 0;
   for (const tripIndex of tripIndexes) {
     const tripOffsetSec = startSecs[tripIndex] - startSecs[tripIndexes[0]];
-    const profileEnd = profileStarts[tripIndex] + getTripPattern(schedule, tripIndex).stopIndexes.length;
+    const profileEnd = profileStarts[tripIndex] + getStopCount(tripIndex);
     for (let index = profileStarts[tripIndex]; index < profileEnd; index++) {
-      chainOffsets.push(tripOffsetSec + offsets[index]);
+      chainOffsets[position++] = tripOffsetSec + offsets[index];
     }
   }
   return chainOffsets;

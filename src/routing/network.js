@@ -1,5 +1,6 @@
 /** The routes that run in a time range. Network time counts seconds from `startAt`, across service days. */
 import { getServiceDayStart, listServiceDays } from "../schedule/serviceDays.js";
+import { createVisitTable } from "../schedule/visitTable.js";
 import { MS_PER_HOUR, MS_PER_SECOND } from "../utils/calendarDays.js";
 import { getOrCreate, getOrCreateBounded, memoizeByObject } from "../utils/collections.js";
 import { listChainTrips } from "./chains.js";
@@ -19,7 +20,7 @@ function buildRoutes(schedule, modes, startAt, endAt) {
     const toSec = (endAt - dayStartAt) / MS_PER_SECOND;
     for (const tripIndexes of listChainTrips(schedule, { patterns, serviceDay, fromSec, toSec })) {
       const key = tripIndexes.map((tripIndex) => trips.patternIndexes[tripIndex]).join();
-      const route = getOrCreate(routesByKey, key, () => createRoute(schedule, routesByKey.size, tripIndexes));
+      const route = getOrCreate(routesByKey, key, () => createRoute(schedule, tripIndexes));
       route.chainSources.push({ tripIndexes, serviceDay, dayStartSec: -fromSec });
     }
   }
@@ -28,11 +29,7 @@ function buildRoutes(schedule, modes, startAt, endAt) {
 
 function buildNetwork(schedule, modes, startAt, endAt) {
   const routes = buildRoutes(schedule, modes, startAt, endAt);
-  const visitsByStop = schedule.stops.map(() => []);
-  for (const route of routes) {
-    for (const visit of route.visits) visitsByStop[visit.stopIndex].push(visit);
-  }
-  return { schedule, startAt, routes, visitsByStop };
+  return { schedule, startAt, routes, visitTable: createVisitTable(routes, schedule.stops.length) };
 }
 
 /** Returns a network of `modes` that covers [fromAt, toAt]. Its range is whole hours, so that queries share it. */

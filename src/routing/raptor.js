@@ -10,6 +10,7 @@
  * The rounds of a search in the opposite direction prune this one. The two have opposite signs, so their paths can
  * join at a stop only if their times there sum to 0 or less.
  */
+import { STOP_FLAGS } from "../schedule/flags.js";
 import { memoizeByObject } from "../utils/collections.js";
 import { findFirstChain, getEntrySec, getExitSec } from "./chainTimes.js";
 import { FORWARD } from "./directions.js";
@@ -31,14 +32,14 @@ const getUnboundedRound = memoizeByObject((network) => createRound(network, -UNR
 
 /** Returns the routes that visit `stopIndexes` and lead to the opposite search, and the first such position of each. */
 function collectRoutes({ network, direction }, stopIndexes, oppositePositions) {
-  const { visitsByStop } = network;
+  const { firstVisitIndexes, nextVisitIndexes, sequenceIndexes, positions } = network.visitTable;
   const routeIndexes = [];
   const startPositions = getEmptyRound(network).entryPositions.slice();
   for (let index = 0; index < stopIndexes.length; index++) {
-    const visits = visitsByStop[stopIndexes[index]];
-    for (let visitIndex = 0; visitIndex < visits.length; visitIndex++) {
-      const { routeIndex, position } = visits[visitIndex];
-      const signedPosition = direction * position;
+    const firstVisitIndex = firstVisitIndexes[stopIndexes[index]];
+    for (let visitIndex = firstVisitIndex; visitIndex >= 0; visitIndex = nextVisitIndexes[visitIndex]) {
+      const routeIndex = sequenceIndexes[visitIndex];
+      const signedPosition = direction * positions[visitIndex];
       const startPosition = startPositions[routeIndex];
       if (signedPosition >= startPosition || signedPosition + oppositePositions[routeIndex] >= 0) continue;
       if (startPosition === UNREACHED) routeIndexes.push(routeIndex);
@@ -57,18 +58,22 @@ function findExitInWindow({ direction, minExitSec }, chains, startIndex, positio
   return UNREACHED;
 }
 
-/** Rides the earliest reachable of `chains` from `startPosition` until before `endPosition`, both unsigned. */
-function scanChains(scan, visits, chains, startPosition, endPosition) {
+/**
+ * Rides the earliest reachable of `chains` from `startPosition` until before `endPosition`, both unsigned. Returns the
+ * signed position at which it first got on, or UNREACHED.
+ */
+function scanChains(scan, { stopIndexes, stopFlags }, chains, startPosition, endPosition) {
   const { direction, minExitSec, maxEntrySec } = scan.search;
-  const { exitSecs, entryPositions } = scan.round;
+  const { exitSecs } = scan.round;
   const { readySecs, previousExitSecs, oppositeEntrySecs, maxSec, exitStopIndexes } = scan;
-  const isForward = direction === FORWARD;
+  const noEntryFlag = direction === FORWARD ? STOP_FLAGS.noPickup : STOP_FLAGS.noDropOff;
+  const noExitFlag = direction === FORWARD ? STOP_FLAGS.noDropOff : STOP_FLAGS.noPickup;
+  let firstEntryPosition = UNREACHED;
   let chain = null;
   let chainIndex = chains.length;
   for (let position = startPosition; position !== endPosition; position += direction) {
-    const visit = visits[position];
-    const { stopIndex } = visit;
-    if (chain !== null && (isForward ? visit.canAlight : visit.canBoard)) {
+    const stopIndex = stopIndexes[position];
+    if (chain !== null && (stopFlags[position] & noExitFlag) === 0) {
       let exitSec = getExitSec(chain, position, direction);
       if (exitSec < minExitSec) exitSec = findExitInWindow(scan.search, chains, chainIndex + 1, position);
       if (exitSec <= maxSec && exitSec + oppositeEntrySecs[stopIndex] <= 0 && exitSec < exitSecs[stopIndex]) {
@@ -80,26 +85,29 @@ function scanChains(scan, visits, chains, startPosition, endPosition) {
     if (chainIndex === 0) continue;
     const readySec = readySecs[stopIndex];
     if (readySec > maxSec || readySec > getEntrySec(chains[chainIndex - 1], position, direction)) continue;
-    if (!(isForward ? visit.canBoard : visit.canAlight)) continue;
+    if ((stopFlags[position] & noEntryFlag) !== 0) continue;
     const earlierIndex = findFirstChain(chains, position, direction, readySec);
     if (getEntrySec(chains[earlierIndex], position, direction) > maxEntrySec) continue;
     chainIndex = earlierIndex;
     chain = chains[chainIndex];
-    entryPositions[visit.routeIndex] = Math.min(entryPositions[visit.routeIndex], direction * position);
+    if (firstEntryPosition === UNREACHED) firstEntryPosition = direction * position;
   }
+  return firstEntryPosition;
 }
 
 /** Adds one ride from `stopIndexes` to `scan.round`, and lists the stops that it improves in `scan.exitStopIndexes`. */
 function scanRoutes(scan, stopIndexes, oppositePositions) {
   const { network, direction } = scan.search;
+  const { entryPositions } = scan.round;
   const { routeIndexes, startPositions } = collectRoutes(scan.search, stopIndexes, oppositePositions);
   for (const routeIndex of routeIndexes) {
     const route = network.routes[routeIndex];
-    const terminalPosition = direction === FORWARD ? route.visits.length - 1 : 0;
+    const terminalPosition = direction === FORWARD ? route.stopIndexes.length - 1 : 0;
     const startPosition = Math.abs(startPositions[routeIndex]);
     const endPosition = Math.abs(Math.min(terminalPosition, -oppositePositions[routeIndex])) + direction;
     for (const chains of getChainGroups(network.schedule, route, direction)) {
-      scanChains(scan, route.visits, chains, startPosition, endPosition);
+      const entryPosition = scanChains(scan, route, chains, startPosition, endPosition);
+      if (entryPosition < entryPositions[routeIndex]) entryPositions[routeIndex] = entryPosition;
     }
   }
 }

@@ -1,17 +1,10 @@
 /** The stops that a rider can walk to from a stop or a position. A walk is `{ stopIndex, distanceM, durationSec }`. */
+import { listMemberStops } from "../schedule/lookup.js";
 import { getSpatialIndex } from "../schedule/nearestStops.js";
-import { groupByKey, memoizeByObject } from "../utils/collections.js";
 import { METERS_PER_DEGREE, getDistanceM, getWalkDurationSec } from "../utils/geo.js";
 
 // Keeps a stop at exactly the radius inside the bounding box despite rounding.
 const BOUNDING_BOX_MARGIN_M = 1;
-
-const getChildStopsByRoot = memoizeByObject(({ stops }) =>
-  groupByKey(
-    stops.filter((stop) => stop.rootIndex !== stop.index),
-    (stop) => stop.rootIndex,
-  ),
-);
 
 /** Returns the indexes of the stops in a box that contains the circle of `radiusM` around the position. */
 function findStopsInBoundingBox(schedule, { lat, lon }, radiusM) {
@@ -25,11 +18,6 @@ function findStopsInBoundingBox(schedule, { lat, lon }, radiusM) {
 
 function createWalk(stopIndex, distanceM, walkingSpeedMps) {
   return { stopIndex, distanceM, durationSec: getWalkDurationSec(distanceM, walkingSpeedMps) };
-}
-
-/** Returns the root stop at `rootIndex` and its children. */
-function listMemberStops(schedule, rootIndex) {
-  return [schedule.stops[rootIndex]].concat(getChildStopsByRoot(schedule).get(rootIndex) ?? []);
 }
 
 /** Returns the walks to the stops within `radiusM` of `position`, except the members of `excludedRootIndex`. */

@@ -45,10 +45,10 @@ export function getListedStopMask(schedule, { mode, day }) {
   function createMask() {
     const { stops } = schedule;
     const mask = new Array(stops.length).fill(false);
-    for (const pattern of listPatterns(schedule, { mode, day })) {
-      pattern.stopIndexes.forEach((stopIndex) => {
-        mask[stops[stopIndex].rootIndex] = true;
-      });
+    for (const { stopIndexes } of listPatterns(schedule, { mode, day })) {
+      for (let position = 0, end = stopIndexes.length; position < end; position++) {
+        mask[stops[stopIndexes[position]].rootIndex] = true;
+      }
     }
     return mask;
   }

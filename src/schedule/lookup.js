@@ -1,18 +1,37 @@
 /** Stops and lines by id, and the patterns that call at a stop. */
 import { AppError } from "../utils/AppError.js";
-import { memoizeByObject } from "../utils/collections.js";
+import { getOrCreate, groupByKey, memoizeByObject } from "../utils/collections.js";
+import { createVisitTable, listVisitIndexes } from "./visitTable.js";
 
-const getItemsById = memoizeByObject((items) => new Map(items.map((item) => [item.id, item])));
+const getItemsById = memoizeByObject((items) =>
+  items.reduce((map, item) => map.set(item.id, item), new Map()),
+);
 
-const getVisitsByRootStop = memoizeByObject(({ stops, patterns }) => {
-  const visitsByRootStop = stops.map(() => []);
-  for (const pattern of patterns) {
-    pattern.stopIndexes.forEach((stopIndex, stopPosition) => {
-      visitsByRootStop[stops[stopIndex].rootIndex].push({ pattern, stopPosition });
-    });
-  }
-  return visitsByRootStop;
-});
+const getChildStopsByRoot = memoizeByObject(({ stops }) =>
+  groupByKey(
+    stops.filter((stop) => stop.rootIndex !== stop.index),
+    (stop) => stop.rootIndex,
+  ),
+);
+
+const getVisitTable = memoizeByObject(({ stops, patterns }) => createVisitTable(patterns, stops.length));
+const getVisitCache = memoizeByObject(() => new Map());
+
+/** Returns the root stop at `rootIndex` and its children. */
+export function listMemberStops(schedule, rootIndex) {
+  return [schedule.stops[rootIndex]].concat(getChildStopsByRoot(schedule).get(rootIndex) ?? []);
+}
+
+function listRootStopVisits(schedule, rootIndex) {
+  const table = getVisitTable(schedule);
+  return listMemberStops(schedule, rootIndex)
+    .flatMap((stop) => listVisitIndexes(table, stop.index))
+    .sort((left, right) => left - right)
+    .map((visitIndex) => ({
+      pattern: schedule.patterns[table.sequenceIndexes[visitIndex]],
+      stopPosition: table.positions[visitIndex],
+    }));
+}
 
 /** Returns the root stop of `stopId`, or null when the schedule has no such stop. */
 export function findRootStop(schedule, stopId) {
@@ -38,7 +57,10 @@ export function findLine(schedule, lineId) {
  * one of its children. `lineId` restricts the result to one line.
  */
 export function listStopVisits(schedule, { stopId, mode, lineId = null }) {
-  return getVisitsByRootStop(schedule)[getRootStop(schedule, stopId).index].filter(({ pattern }) => {
+  const visits = getOrCreate(getVisitCache(schedule), getRootStop(schedule, stopId).index, (rootIndex) =>
+    listRootStopVisits(schedule, rootIndex),
+  );
+  return visits.filter(({ pattern }) => {
     const line = schedule.lines[pattern.lineIndex];
     return line.mode === mode && (lineId === null || line.id === lineId);
   });

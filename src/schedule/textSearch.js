@@ -33,6 +33,7 @@ const FOLDED_LETTERS = new RegExp(`[${Object.keys(LETTER_FOLDS).join("")}]`, "g"
 const DROPPED_CHARACTERS = /['`´.ʹʻʼʽ‘’‛′＇｀．]/g;
 const COMBINING_DIACRITICS = /[\u0300-\u036f]/g;
 const NON_ASCII = /[^ -~]/;
+const SINGLE_ASCII_WORD = /^[A-Za-z0-9]+$/;
 const ASCII_WORDS = /[a-z0-9]+/g;
 const UNICODE_WORDS = /[\p{L}\p{M}\p{N}]+/gu;
 /** Thai, Lao, Myanmar, Khmer, kana, Han and Hangul, whose names are written without spaces. */
@@ -40,6 +41,8 @@ const UNSPACED_SCRIPT = /[\u0e01-\u0edf\u1000-\u109f\u1780-\u17f9\u3005-\u30ff\u
 
 /** Returns the words of `text` with case, width and diacritics folded. */
 export function foldWords(text) {
+  // Most stop codes are one word, and each pass of a global pattern is slow on Hermes.
+  if (SINGLE_ASCII_WORD.test(text)) return [text.toLowerCase()];
   const joinedText = text.replace(DROPPED_CHARACTERS, "");
   // `normalize` is a slow native call on Hermes, and most names do not need it.
   if (!NON_ASCII.test(joinedText)) return joinedText.toLowerCase().match(ASCII_WORDS) ?? [];
@@ -54,7 +57,9 @@ export function foldWords(text) {
 
 /** Returns the string in which terms are looked up, for the result of `foldWords`. */
 export function createSearchKey(words) {
-  return words.map((word) => SPELLING_START + (SPELLINGS_BY_WORD.get(word) ?? word) + WORD_END).join("");
+  let searchKey = "";
+  for (const word of words) searchKey += SPELLING_START + (SPELLINGS_BY_WORD.get(word) ?? word) + WORD_END;
+  return searchKey;
 }
 
 /** Returns the terms that a search key must contain to match `searchText`. */
