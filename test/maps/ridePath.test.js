@@ -47,6 +47,16 @@ test("an outbound stop stays outbound when the inbound roadway is closer", () =>
   expect(cutRide(dividedRoad, 1, 2)).toBe("300,0 700,0");
 });
 
+test("a stop 70 m from its roadway does not pull the next stops onto a nearer one", () => {
+  const spiral = { shape: "0,0 1000,0 1000,200 0,200 0,50 1000,50", stops: "100,70 400,0 800,0" };
+  expect(cutRide(spiral, 0, 2)).toBe("100,0 800,0");
+});
+
+test("a ride is cut from the middle of a shape with many points", () => {
+  const shape = Array.from({ length: 100 }, (_value, index) => `${index * 100},0`).join(" ");
+  expect(cutRide({ shape, stops: "0,0 2350,10 2450,10 9900,0" }, 1, 2)).toBe("2350,0 2400,0 2450,0");
+});
+
 test("repeated shape points are harmless", () => {
   expect(cutRide({ shape: "0,0 0,0 1000,0 1000,0", stops: "100,0 900,0" }, 0, 1)).toBe("100,0 900,0");
 });
