@@ -56,6 +56,11 @@ export async function listIosChecks(projectDirectory) {
     },
     { title: "iOS entitlements", actual: listKeys(entitlementEntries), expected: EXPECTED_ENTITLEMENTS },
     {
+      title: "iOS scene life cycle, without which an Xcode 27 build does not launch",
+      actual: listTexts(infoEntries, "UISceneDelegateClassName"),
+      expected: ["EXExpoAppSceneDelegate"],
+    },
+    {
       title: "iOS backups include AsyncStorage",
       actual: listTexts(infoEntries, "RCTAsyncStorageExcludeFromBackup"),
       expected: ["false"],
