@@ -3,10 +3,33 @@ import { DateTime, IANAZone } from "luxon";
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "./calendarDays.js";
 import { getOrCreate } from "./collections.js";
 
-const dayOffsetsByTimezone = new Map();
+const FORMAT_OPTIONS = {
+  year: "numeric",
+  month: "numeric",
+  day: "numeric",
+  hour: "numeric",
+  minute: "numeric",
+  hour12: false,
+};
 
+const formattersByTimezone = new Map();
+const dayOffsetsByTimezone = new Map();
+const zonesByTimezone = new Map();
+
+/**
+ * Reads only the digits of a formatted date. luxon's own reading needs `formatToParts`, which on iOS is unreliable
+ * or absent depending on the Hermes version, or else an era and separators that vary with the system's locale data.
+ */
 function readOffsetMs(timezone, at) {
-  return IANAZone.create(timezone).offset(at) * MS_PER_MINUTE;
+  const formatter = getOrCreate(
+    formattersByTimezone,
+    timezone,
+    () => new Intl.DateTimeFormat("en-US", { ...FORMAT_OPTIONS, timeZone: timezone }),
+  );
+  const [month, dayOfMonth, year, hour, minute] = formatter.format(at).match(/\d+/g).map(Number);
+  // Some engines format midnight as hour 24.
+  const localMs = Date.UTC(year, month - 1, dayOfMonth, hour % 24, minute);
+  return localMs - Math.floor(at / MS_PER_MINUTE) * MS_PER_MINUTE;
 }
 
 /** Intl is slow on Hermes, so it is read once per UTC day, except on a day when the clocks change. */
@@ -17,6 +40,12 @@ function getOffsetMs(timezone, at) {
     return startOffsetMs === readOffsetMs(timezone, (utcDay + 1) * MS_PER_DAY) ? startOffsetMs : null;
   });
   return constantOffsetMs ?? readOffsetMs(timezone, at);
+}
+
+class CachedZone extends IANAZone {
+  offset(at) {
+    return getOffsetMs(this.name, at) / MS_PER_MINUTE;
+  }
 }
 
 /** Returns the local `{ day, hour, minute }` of the instant `at`. Seconds are truncated. */
@@ -34,5 +63,6 @@ export function getLocalDay(timezone, at) {
 /** Returns the instant of a local time. A time that a clock change skips moves forward. */
 export function getInstant(timezone, { day, hour, minute = 0 }) {
   const localMs = day * MS_PER_DAY + hour * MS_PER_HOUR + minute * MS_PER_MINUTE;
-  return DateTime.fromMillis(localMs, { zone: "utc" }).setZone(timezone, { keepLocalTime: true }).toMillis();
+  const zone = getOrCreate(zonesByTimezone, timezone, () => new CachedZone(timezone));
+  return DateTime.fromMillis(localMs, { zone: "utc" }).setZone(zone, { keepLocalTime: true }).toMillis();
 }

@@ -32,3 +32,22 @@ test("getInstant moves a skipped time forward", () => {
 
   expect(at).toBe(Date.parse("2027-03-14T03:30:00-07:00"));
 });
+
+test("converts times with an Intl that has no formatToParts and other separators, as on iOS", () => {
+  const { DateTimeFormat } = Intl;
+  const formatSpy = jest.spyOn(Intl, "DateTimeFormat").mockImplementation((locale, options) => {
+    const formatter = new DateTimeFormat(locale, options);
+    return {
+      format: (at) => formatter.format(at).replace(", ", " at "),
+      resolvedOptions: () => formatter.resolvedOptions(),
+    };
+  });
+
+  try {
+    const at = getInstant("Pacific/Marquesas", { day: parseDay("2027-01-08"), hour: 0, minute: 15 });
+
+    expect(new Date(at).toISOString()).toBe("2027-01-08T09:45:00.000Z");
+  } finally {
+    formatSpy.mockRestore();
+  }
+});
