@@ -2,6 +2,8 @@
 import { isWebUrl } from "./urls.js";
 
 const SYSTEM_SCHEME = /^(tel|mailto):/i;
+// Android's web view cannot display a PDF: it saves the file to Downloads and shows nothing.
+const PDF_PATH = /\.pdf$/i;
 const EMPTY_DOCUMENT = /^about:(blank|srcdoc)$/;
 
 /** Returns the host and port of an HTTP or HTTPS `url`, or null for any other text. */
@@ -32,6 +34,6 @@ export function getNavigationAction({ url, isTopFrame = true }, siteHosts) {
   const host = getWebHost(url);
   if (!isTopFrame) return host || EMPTY_DOCUMENT.test(url) ? "load" : "refuse";
   if (!host) return SYSTEM_SCHEME.test(url) ? "external" : "refuse";
-  if (!siteHosts.includes(host)) return "external";
+  if (!siteHosts.includes(host) || PDF_PATH.test(new URL(url).pathname)) return "external";
   return upgradeUrl(url) === url ? "load" : "upgrade";
 }

@@ -13,6 +13,8 @@ test.each([
   ["https://nottransit.example/", "external"],
   ["https://live.transit.example/", "external"],
   ["https://www.transit.example:8443/", "external"],
+  ["https://www.transit.example/Route1.PDF?edition=2", "external"],
+  ["https://www.transit.example/search?name=Route1.pdf", "load"],
   ["tel:8085550100", "external"],
   ["mailto:help@transit.example", "external"],
   ["javascript:run()", "refuse"],
