@@ -1,7 +1,6 @@
 /** The adapters of the browser preview. All state is in memory, so a reload is a first run. */
 import { router } from "expo-router";
 import { createDeviceApplication } from "../../src/adapters/application.js";
-import { createDeviceClock } from "../../src/adapters/clock.js";
 import { createDeviceHttp } from "../../src/adapters/http.js";
 import { createDeviceLocalization } from "../../src/adapters/localization.js";
 import { createMapRendererView } from "../../src/adapters/views/MapRenderer.js";
@@ -11,15 +10,20 @@ import { createFakeKeepAwake } from "../fakes/keepAwake.js";
 import { createFakeLinking } from "../fakes/linking.js";
 import { createFakeNotifications } from "../fakes/notifications.js";
 import { createFakeStorage } from "../fakes/storage.js";
+import { createAdjustableClock } from "./clock.js";
 import { createMemoryDatabase } from "./database.js";
 import { DateTimePicker } from "./DateTimePicker.js";
 import { createBrowserAppState, createBrowserConnectivity, createBrowserLocation } from "./deviceState.js";
 import { createFetchDownloader } from "./downloader.js";
 import { createMemoryFileSystem } from "./fileSystem.js";
+import { installTextScaling } from "./textScaling.js";
 import { WebView } from "./WebView.js";
 
 export function createBrowserAdapters() {
-  const clock = createDeviceClock();
+  // The screenshot run injects deviceConfig.
+  const { fontScale = 1, startAt } = globalThis.deviceConfig ?? {};
+  if (fontScale !== 1) installTextScaling(fontScale);
+  const clock = createAdjustableClock(startAt);
   const fileSystem = createMemoryFileSystem();
   const adapters = {
     application: { ...createDeviceApplication(), platform: "ios" },

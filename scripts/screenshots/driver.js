@@ -1,8 +1,8 @@
 /** The actions that a scenario receives. docs/development.md lists them. */
 import { DateTime } from "luxon";
 import { TRANSIT_SYSTEMS } from "../../src/config/transitSystems.js";
-import { MS_PER_DAY, MS_PER_MINUTE } from "../../src/utils/calendarDays.js";
 import { parseLocalTime } from "./localTime.js";
+import { auditScreen } from "./screenAudit.js";
 
 const INSTALL_TIMEOUT_MS = 180_000;
 // Transitions that JavaScript drives give no signal when they end.
@@ -12,17 +12,20 @@ const SCREENSHOT_CSS = ":focus { outline: none; }";
 
 export function createDriver({
   page,
+  options,
   feed,
   startTime,
   outputPrefix,
   previewUrl,
   serverUrl,
+  errorMessages,
   allowConsoleError,
 }) {
   const context = page.context();
 
   async function getNow() {
-    return DateTime.fromMillis(await page.evaluate(() => Date.now()), { zone: startTime.zone });
+    const nowAt = await page.evaluate(() => globalThis.preview.adapters.clock.getNow());
+    return DateTime.fromMillis(nowAt, { zone: startTime.zone });
   }
 
   async function confirmPicker(mode, value) {
@@ -66,6 +69,8 @@ export function createDriver({
     async saveScreenshot(name, { delayMs = TRANSITION_DURATION_MS } = {}) {
       await page.waitForTimeout(delayMs);
       await page.screenshot({ path: `${outputPrefix}${name}.png`, style: SCREENSHOT_CSS });
+      const violations = options.isAuditEnabled ? await auditScreen(page) : [];
+      errorMessages.push(...violations.map((message) => `Audit of ${name}: ${message}`));
     },
 
     async scrollDown(distancePx) {
@@ -100,10 +105,13 @@ export function createDriver({
     async setTime(time) {
       const now = await getNow();
       const targetAt = parseLocalTime(time, now).toMillis();
-      // Only fastForward fires timers. At least a minute passes, so that a jump back refreshes the screen too.
-      const durationMs = Math.min(Math.max(targetAt - now.toMillis(), MS_PER_MINUTE), MS_PER_DAY);
-      await context.clock.setSystemTime(new Date(targetAt - durationMs));
-      await context.clock.fastForward(durationMs);
+      await page.evaluate((at) => {
+        const { appState, clock } = globalThis.preview.adapters;
+        // Screens read the clock on return to the foreground.
+        appState.setForeground(false);
+        clock.setNow(at);
+        appState.setForeground(true);
+      }, targetAt);
     },
   };
 }

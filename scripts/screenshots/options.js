@@ -9,6 +9,8 @@ const OPTION_DEFINITIONS = {
   timezone: { type: "string", default: "Pacific/Honolulu" },
   locale: { type: "string", default: "en-US" },
   width: { type: "string", default: "390" },
+  "font-scale": { type: "string", default: "1" },
+  audit: { type: "boolean", default: false },
 };
 
 function listScenarioNames() {
@@ -30,6 +32,10 @@ export function parseOptions() {
   if (!Number.isInteger(width) || width <= 0) {
     throw new Error(`--width must be a positive integer, got "${values.width}"`);
   }
+  const fontScale = Number(values["font-scale"]);
+  if (!Number.isFinite(fontScale) || fontScale <= 0) {
+    throw new Error(`--font-scale must be a positive number, got "${values["font-scale"]}"`);
+  }
 
   return {
     scenarioNames: positionals.length > 0 ? positionals : allScenarioNames,
@@ -38,6 +44,8 @@ export function parseOptions() {
     timezone: values.timezone,
     locale: values.locale,
     width,
+    fontScale,
+    isAuditEnabled: values.audit,
     feedPath: process.env.FEED_PATH,
     mapPath: process.env.MAP_PATH,
   };

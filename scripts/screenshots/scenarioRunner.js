@@ -25,12 +25,15 @@ async function createContext({ browser, options, feed, startTime, serverUrl }) {
     timezoneId: options.timezone,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  await context.clock.install({ time: startTime.toJSDate() });
+  // Playwright's clock is not used: it queues all of the page's timers, and stalls them on a loaded machine.
   await context.addInitScript(
-    (serverConfig) => {
-      globalThis.serverConfig = serverConfig;
+    (globals) => {
+      Object.assign(globalThis, globals);
     },
-    { serverUrl, isSampleFeed: feed.isSample },
+    {
+      serverConfig: { serverUrl, isSampleFeed: feed.isSample },
+      deviceConfig: { fontScale: options.fontScale, startAt: startTime.toMillis() },
+    },
   );
   return context;
 }
@@ -45,7 +48,7 @@ export async function runScenario(scenarioName, environment) {
   const { errorMessages, allowConsoleError } = await startErrorMonitor(context);
   const page = await context.newPage();
   const outputPrefix = path.join(OUTPUT_DIRECTORY, fileNamePrefix);
-  const driver = createDriver({ ...environment, page, outputPrefix, allowConsoleError });
+  const driver = createDriver({ ...environment, page, outputPrefix, errorMessages, allowConsoleError });
   try {
     await page.goto(environment.previewUrl);
     // After an error during start-up, the next step could only time out.

@@ -3,7 +3,7 @@ import CRC32 from "crc-32";
 import { memoizeByObject } from "../utils/collections.js";
 import { COLORS, LINE_PALETTE } from "./colors.js";
 
-const MIN_CONTRAST_RATIO = 4.5;
+export const MIN_TEXT_CONTRAST_RATIO = 4.5;
 
 function getRelativeLuminance(hexColor) {
   const [red, green, blue] = [1, 3, 5].map((offset) => {
@@ -32,7 +32,7 @@ function selectPaletteColor(lineName) {
 export const getLineColors = memoizeByObject((line) => {
   const color = line.color || selectPaletteColor(line.shortName || line.longName);
   const textColor = [line.textColor, COLORS.onPrimary, COLORS.black].find(
-    (candidate) => candidate && getContrastRatio(color, candidate) >= MIN_CONTRAST_RATIO,
+    (candidate) => candidate && getContrastRatio(color, candidate) >= MIN_TEXT_CONTRAST_RATIO,
   );
   return { color, textColor };
 });

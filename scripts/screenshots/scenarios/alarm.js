@@ -49,9 +49,7 @@ export async function runScenario(driver) {
   await waitForSheetToClose();
 
   const storedText = await page.evaluate(() => globalThis.preview.adapters.storage.getItem("alanui.alarm"));
-  await page.clock.fastForward(
-    JSON.parse(storedText).state.alarm.fireAt - (await driver.getNow()).toMillis(),
-  );
+  await driver.setTime(new Date(JSON.parse(storedText).state.alarm.fireAt).toISOString());
   await findText("Get ready for your stop").waitFor();
   await openSheet();
   await pressControl("radio", "15");
