@@ -16,6 +16,7 @@ import { DateTimePicker } from "./DateTimePicker.js";
 import { createBrowserAppState, createBrowserConnectivity, createBrowserLocation } from "./deviceState.js";
 import { createFetchDownloader } from "./downloader.js";
 import { createMemoryFileSystem } from "./fileSystem.js";
+import { keepHiddenScreenLayout } from "./hiddenScreens.js";
 import { installTextScaling } from "./textScaling.js";
 import { WebView } from "./WebView.js";
 
@@ -23,6 +24,7 @@ export function createBrowserAdapters() {
   // The screenshot run injects deviceConfig.
   const { fontScale = 1, startAt } = globalThis.deviceConfig ?? {};
   if (fontScale !== 1) installTextScaling(fontScale);
+  keepHiddenScreenLayout();
   const clock = createAdjustableClock(startAt);
   const fileSystem = createMemoryFileSystem();
   const adapters = {

@@ -25,7 +25,6 @@ async function createContext({ browser, options, feed, startTime, serverUrl }) {
     timezoneId: options.timezone,
   });
   context.setDefaultTimeout(ACTION_TIMEOUT_MS);
-  // Playwright's clock is not used: it queues all of the page's timers, and stalls them on a loaded machine.
   await context.addInitScript(
     (globals) => {
       Object.assign(globalThis, globals);
