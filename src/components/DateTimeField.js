@@ -1,9 +1,9 @@
 /** Buttons that choose a date and a time in the agency time zone, and a Now button. */
-import { useState } from "react";
-import { StyleSheet } from "react-native";
+import { memo, useState } from "react";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useAdapters } from "../hooks/useAppContext.js";
 import { useLocale } from "../hooks/useLocale.js";
-import { useNow } from "../hooks/useNow.js";
+import { getMinuteStart, useClockValue } from "../hooks/useNow.js";
 import { useSchedule } from "../hooks/useSchedule.js";
 import { formatRelativeDate, formatTime } from "../i18n/timeFormats.js";
 import { SPACING } from "../theme/layout.js";
@@ -11,62 +11,74 @@ import { getInstant, getLocalDay, getLocalTime } from "../utils/timeZones.js";
 import { Button } from "./Button.js";
 import { WrapRow } from "./WrapRow.js";
 
-/** `chosenAt` is an instant, or null to follow the clock. `hasTime={false}` leaves only the date. */
-export function DateTimeField({ chosenAt, onChange, hasTime = true }) {
-  const { t, language } = useLocale();
-  const { DateTimePicker } = useAdapters().views;
-  const { timezone } = useSchedule().feed;
-  const nowAt = useNow();
-  // `{ mode, valueAt }` of the open dialog. The value is fixed so that a clock tick does not reset the dialog.
-  const [picker, setPicker] = useState(null);
+/** In a narrower window, the three buttons fit one row only without icons. */
+const MIN_ICON_WINDOW_WIDTH = 375;
+const PICKER_MODES = {
+  date: { icon: "calendar-outline", labelKey: "common.changeDate" },
+  time: { icon: "time-outline", labelKey: "common.changeTime" },
+};
 
-  const valueAt = chosenAt ?? nowAt;
-  const date = formatRelativeDate(t, getLocalDay(timezone, valueAt), getLocalDay(timezone, nowAt));
-  const time = formatTime(t, timezone, valueAt);
+function PickerButton({ mode, chosenAt, onChange }) {
+  const { t, language } = useLocale();
+  const { clock, views } = useAdapters();
+  const { timezone } = useSchedule().feed;
+  const { width, fontScale } = useWindowDimensions();
+  // The open dialog's value, or null. It is fixed so that a clock tick does not reset the dialog.
+  const [valueAt, setValueAt] = useState(null);
+  const { icon, labelKey } = PICKER_MODES[mode];
+  const label = useClockValue((nowAt) =>
+    mode === "date"
+      ? formatRelativeDate(t, getLocalDay(timezone, chosenAt ?? nowAt), getLocalDay(timezone, nowAt))
+      : formatTime(t, timezone, chosenAt ?? nowAt),
+  );
 
   function handleConfirm(pickedAt) {
-    const [dateAt, timeAt] = picker.mode === "date" ? [pickedAt, picker.valueAt] : [picker.valueAt, pickedAt];
-    setPicker(null);
+    const [dateAt, timeAt] = mode === "date" ? [pickedAt, valueAt] : [valueAt, pickedAt];
+    setValueAt(null);
     onChange(getInstant(timezone, { ...getLocalTime(timezone, timeAt), day: getLocalDay(timezone, dateAt) }));
   }
 
   return (
     <>
-      <WrapRow gap={SPACING.sm}>
-        <Button
-          variant="outlined"
-          icon="calendar-outline"
-          label={date}
-          aria-label={t("common.changeDate", { date })}
-          onPress={() => setPicker({ mode: "date", valueAt })}
-          style={styles.field}
-        />
-        {hasTime && (
-          <Button
-            variant="outlined"
-            icon="time-outline"
-            label={time}
-            aria-label={t("common.changeTime", { time })}
-            onPress={() => setPicker({ mode: "time", valueAt })}
-            style={styles.field}
-          />
-        )}
-        <Button label={t("common.now")} disabled={chosenAt === null} onPress={() => onChange(null)} />
-      </WrapRow>
-      {picker && (
-        <DateTimePicker
-          {...picker}
+      <Button
+        variant="outlined"
+        icon={width / fontScale >= MIN_ICON_WINDOW_WIDTH && icon}
+        label={label}
+        aria-label={t(labelKey, { [mode]: label })}
+        onPress={() => setValueAt(chosenAt ?? getMinuteStart(clock.getNow()))}
+        style={styles.field}
+      />
+      {valueAt !== null && (
+        <views.DateTimePicker
+          mode={mode}
+          valueAt={valueAt}
           timezone={timezone}
           locale={language}
           labels={{ confirm: t("common.done"), cancel: t("common.cancel") }}
           onConfirm={handleConfirm}
-          onCancel={() => setPicker(null)}
+          onCancel={() => setValueAt(null)}
         />
       )}
     </>
   );
 }
 
+/** `chosenAt` is an instant, or null to follow the clock. `hasTime={false}` leaves only the date. */
+export const DateTimeField = memo(function DateTimeField({ chosenAt, onChange, hasTime = true }) {
+  const { t } = useLocale();
+  return (
+    <WrapRow gap={SPACING.sm}>
+      {hasTime && <PickerButton mode="date" chosenAt={chosenAt} onChange={onChange} />}
+      <View style={styles.lastPair}>
+        <PickerButton mode={hasTime ? "time" : "date"} chosenAt={chosenAt} onChange={onChange} />
+        <Button label={t("common.now")} disabled={chosenAt === null} onPress={() => onChange(null)} />
+      </View>
+    </WrapRow>
+  );
+});
+
 const styles = StyleSheet.create({
-  field: { flexGrow: 1 },
+  field: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.sm },
+  // Now never wraps alone.
+  lastPair: { flexDirection: "row", flexGrow: 1, flexShrink: 1, gap: SPACING.sm },
 });

@@ -1,6 +1,8 @@
 /** One departure: its line, headsign, time and countdown. It opens Trip detail. */
 import { router } from "expo-router";
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTextColumnStyle } from "../hooks/useFontScale.js";
 import { useLocale } from "../hooks/useLocale.js";
 import { useSchedule } from "../hooks/useSchedule.js";
 import { describeDeparture, formatDepartureStatus } from "../i18n/departureFormats.js";
@@ -15,22 +17,22 @@ import { TimeText } from "./TimeText.js";
 import { Touchable } from "./Touchable.js";
 import { WrapRow } from "./WrapRow.js";
 
-/** `viewedDay` is the date that the list is for. `isPast` dims a departure before the list's time. */
-export function DepartureRow({ departure, nowAt, viewedDay, isPast = false }) {
+/** The departure's fields are separate props, because each tick builds new departures with the same values. */
+const DepartureButton = memo(function DepartureButton({ status, isPast, isNext, ...departure }) {
   const { t } = useLocale();
   const schedule = useSchedule();
+  const columnStyle = useTextColumnStyle(140);
   const { timezone } = schedule.feed;
   const { departureAt, line, headsign, isApproximate, isFirst, isLast } = departure;
-  const status = formatDepartureStatus(t, timezone, departureAt, { nowAt, viewedDay });
   const color = isPast ? COLORS.textSubtle : COLORS.text;
   return (
     <Touchable
       aria-label={describeDeparture(t, timezone, departure, status)}
       onPress={() => router.push(getTripPath(schedule, departure))}
-      style={[styles.row, isPast && styles.pastRow]}
+      style={[styles.row, isPast && styles.pastRow, isNext && styles.nextRow]}
     >
-      <View style={styles.service}>
-        <LineBadge line={line} isSmall={isPast} />
+      <View style={[styles.service, columnStyle]}>
+        <LineBadge line={line} isSmall={isPast} isDimmed={isPast} />
         <WrapRow style={styles.headsign}>
           <AppText variant={isPast ? "caption" : "body"} color={color} style={styles.headsignText}>
             {formatName(headsign)}
@@ -54,6 +56,14 @@ export function DepartureRow({ departure, nowAt, viewedDay, isPast = false }) {
       </View>
     </Touchable>
   );
+});
+
+/** `viewedDay` is the date that the list is for. `isPast` dims a departure before the list's time, and `isNext` tints one. */
+export function DepartureRow({ departure, nowAt, viewedDay, isPast = false, isNext = false }) {
+  const { t } = useLocale();
+  const { timezone } = useSchedule().feed;
+  const status = formatDepartureStatus(t, timezone, departure.departureAt, { nowAt, viewedDay });
+  return <DepartureButton {...departure} status={status} isPast={isPast} isNext={isNext} />;
 }
 
 const styles = StyleSheet.create({
@@ -69,7 +79,8 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   pastRow: { minHeight: 44, paddingVertical: SPACING.xs, backgroundColor: COLORS.page },
-  service: { flexDirection: "row", alignItems: "center", gap: 10, flexGrow: 1, flexBasis: 140 },
+  nextRow: { backgroundColor: COLORS.primaryTint },
+  service: { flexDirection: "row", alignItems: "center", gap: 10 },
   headsign: { flex: 1 },
   headsignText: { flexShrink: 1 },
   times: { alignItems: "flex-end" },

@@ -17,9 +17,10 @@ export function navigateBack() {
 
 /**
  * `kind` is "tab" (a large title; the tab bar takes the bottom inset), "detail" (a Back button) or "root" (a large
- * title and no tab bar). `action` is a control at the right of the header.
+ * title and no tab bar). `action` is a control at the right of the header. `sheet` covers the screen, and hides it from
+ * screen readers.
  */
-export function Screen({ kind = "detail", title, subtitle, action, children }) {
+export function Screen({ kind = "detail", title, subtitle, action, sheet, children }) {
   const { t } = useLocale();
   const insets = useSafeAreaInsets();
   const isDetail = kind === "detail";
@@ -32,29 +33,32 @@ export function Screen({ kind = "detail", title, subtitle, action, children }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.page}>
       <View style={[styles.page, insetPadding]}>
-        <View style={[styles.header, isDetail && styles.detailHeader]}>
-          {isDetail && <IconButton icon="chevron-back" label={t("common.back")} onPress={navigateBack} />}
-          <View style={styles.titles}>
-            <AppText
-              variant={isDetail ? "heading" : "title"}
-              role="heading"
-              maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-            >
-              {title}
-            </AppText>
-            {subtitle ? (
+        <View collapsable={false} aria-hidden={Boolean(sheet)} style={styles.page}>
+          <View style={[styles.header, isDetail && styles.detailHeader]}>
+            {isDetail && <IconButton icon="chevron-back" label={t("common.back")} onPress={navigateBack} />}
+            <View style={styles.titles}>
               <AppText
-                variant="caption"
-                color={COLORS.textSecondary}
+                variant={isDetail ? "heading" : "title"}
+                role="heading"
                 maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
               >
-                {subtitle}
+                {title}
               </AppText>
-            ) : null}
+              {subtitle ? (
+                <AppText
+                  variant="caption"
+                  color={COLORS.textSecondary}
+                  maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+                >
+                  {subtitle}
+                </AppText>
+              ) : null}
+            </View>
+            {action}
           </View>
-          {action}
+          {children}
         </View>
-        {children}
+        {sheet}
       </View>
     </KeyboardAvoidingView>
   );
@@ -87,7 +91,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   detailHeader: { gap: 0, paddingLeft: SPACING.xs, paddingRight: SPACING.sm },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: SPACING.xs },
   scrollContent: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.xl },
   controls: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
 });

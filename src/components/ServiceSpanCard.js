@@ -1,5 +1,6 @@
 /** The first and the last departure of a service day. */
 import { StyleSheet, View } from "react-native";
+import { useTextColumnStyle } from "../hooks/useFontScale.js";
 import { useLocale } from "../hooks/useLocale.js";
 import { useCurrentDay } from "../hooks/useNow.js";
 import { useSchedule } from "../hooks/useSchedule.js";
@@ -12,6 +13,7 @@ import { getLocalDay } from "../utils/timeZones.js";
 import { AppText } from "./AppText.js";
 import { Card } from "./Card.js";
 import { TimeText } from "./TimeText.js";
+import { WrapRow } from "./WrapRow.js";
 
 /** A time carries its weekday unless its date is both `serviceDay` and `viewedDay`. */
 export function SpanTime({ label, at, serviceDay, viewedDay, ...timeProps }) {
@@ -31,6 +33,7 @@ export function SpanTime({ label, at, serviceDay, viewedDay, ...timeProps }) {
 export function ServiceSpanCard({ span, viewedDay, scope }) {
   const { t } = useLocale();
   const { timezone } = useSchedule().feed;
+  const columnStyle = useTextColumnStyle(88);
   const currentDay = useCurrentDay();
   const dayName = formatServiceDay(t, span?.serviceDay ?? viewedDay, { localDay: viewedDay, currentDay });
   return (
@@ -39,14 +42,14 @@ export function ServiceSpanCard({ span, viewedDay, scope }) {
       aria-label={formatList(t, [dayName, scope, describeSpan(t, timezone, span)])}
       style={styles.card}
     >
-      <View style={styles.day}>
+      <View style={columnStyle}>
         <AppText variant="caption" color={COLORS.textSecondary}>
           {scope}
         </AppText>
-        <AppText variant="heading">{dayName}</AppText>
+        <AppText variant="label">{dayName}</AppText>
       </View>
       {span ? (
-        <>
+        <WrapRow style={styles.times}>
           <SpanTime
             label={t("common.first")}
             at={span.firstAt}
@@ -59,7 +62,7 @@ export function ServiceSpanCard({ span, viewedDay, scope }) {
             serviceDay={span.serviceDay}
             viewedDay={viewedDay}
           />
-        </>
+        </WrapRow>
       ) : (
         <AppText color={COLORS.textSecondary}>{t("stopDetail.noService")}</AppText>
       )}
@@ -72,8 +75,8 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     flexWrap: "wrap",
     alignItems: "center",
-    gap: SPACING.lg,
+    gap: SPACING.sm,
     padding: SPACING.md,
   },
-  day: { flexGrow: 1, flexShrink: 1 },
+  times: { flexShrink: 1, columnGap: SPACING.lg },
 });

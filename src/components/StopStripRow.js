@@ -1,22 +1,15 @@
 /** One stop of a route strip: a marker on a vertical track in the line's color, beside the stop's text. */
 import { StyleSheet, View } from "react-native";
+import { useTextColumnStyle } from "../hooks/useFontScale.js";
 import { COLORS } from "../theme/colors.js";
 import { RADIUS, SPACING } from "../theme/layout.js";
-import { getContrastRatio, getLineColors } from "../theme/lineColors.js";
+import { getPathColor } from "../theme/mapColors.js";
 import { AppText } from "./AppText.js";
 import { Touchable } from "./Touchable.js";
 
-/** Below this contrast ratio, a line's color is invisible on a card. White is the GTFS default. */
-const MIN_TRACK_CONTRAST_RATIO = 1.25;
-
-function getTrackColor(line) {
-  const { color } = getLineColors(line);
-  return getContrastRatio(color, COLORS.surface) < MIN_TRACK_CONTRAST_RATIO ? COLORS.textSubtle : color;
-}
-
 /** `marker` is "regular", "major" (large and filled), "minor" (small, on a thin track) or "none". */
 export function StripTrack({ line, marker = "regular", isFirst = false, isLast = false, isDimmed = false }) {
-  const color = getTrackColor(line);
+  const color = getPathColor(line);
   const segmentStyle = [styles.segment, marker === "minor" && styles.thinSegment];
   return (
     <View style={[styles.track, isDimmed && styles.dimmedTrack]}>
@@ -53,6 +46,7 @@ export function StopStripRow({
   style,
   ...containerProps
 }) {
+  const columnStyle = useTextColumnStyle(110);
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container
@@ -62,7 +56,7 @@ export function StopStripRow({
     >
       <StripTrack line={line} marker={marker} isFirst={isFirst} isLast={isLast} isDimmed={isDimmed} />
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, columnStyle]}>
           <AppText
             variant={marker === "major" ? "label" : "body"}
             color={isDimmed ? COLORS.textSubtle : COLORS.text}
@@ -104,5 +98,5 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
-  text: { flexGrow: 1, flexShrink: 1, flexBasis: 100, alignItems: "flex-start" },
+  text: { alignItems: "flex-start" },
 });

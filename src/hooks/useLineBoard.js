@@ -8,15 +8,13 @@ import { useSchedule } from "./useSchedule.js";
 /** Returns `{ board, direction, directionNames, viewedDay }`. An unknown `directionId` selects the first direction. */
 export function useLineBoard({ line, directionId, at }) {
   const schedule = useSchedule();
-  return useMemo(() => {
-    const directions = listLineDirections(schedule, line);
-    const direction = directions.find(({ id }) => id === directionId) ?? directions[0];
-    const viewedDay = getLocalDay(schedule.feed.timezone, at);
-    return {
-      board: buildLineBoard(schedule, { direction, at }),
-      direction,
-      directionNames: listDirectionNames(schedule, line, viewedDay),
-      viewedDay,
-    };
-  }, [schedule, line, directionId, at]);
+  const directions = useMemo(() => listLineDirections(schedule, line), [schedule, line]);
+  const direction = directions.find(({ id }) => id === directionId) ?? directions[0];
+  const viewedDay = getLocalDay(schedule.feed.timezone, at);
+  const board = useMemo(() => buildLineBoard(schedule, { direction, at }), [schedule, direction, at]);
+  const directionNames = useMemo(
+    () => listDirectionNames(schedule, line, viewedDay),
+    [schedule, line, viewedDay],
+  );
+  return { board, direction, directionNames, viewedDay };
 }

@@ -33,9 +33,10 @@ export function usePlannerPosition(isEnabled) {
   const fixAgeMs = fix ? nowAt - fix.at : Infinity;
 
   const needsFix = isEnabled && isFocused && !error && fixAgeMs > 0;
+  // `fix` is a dependency because a fix that arrives as the minute changes leaves `needsFix` true.
   useEffect(() => {
     if (needsFix) refetch({ cancelRefetch: false });
-  }, [needsFix, refetch]);
+  }, [needsFix, fix, refetch]);
 
   return { position: fixAgeMs <= MAX_FIX_AGE_MS ? fix.position : null, error, retry: refetch };
 }

@@ -1,6 +1,6 @@
 /** A departure as riders read and hear it. `t` is the translator of their language. */
-import { formatLineName, formatName } from "../utils/displayNames.js";
 import { getLocalDay } from "../utils/timeZones.js";
+import { describeTime, formatTripName } from "./lineFormats.js";
 import { formatCountdown, formatRelativeDate, formatShortDate, formatTime } from "./timeFormats.js";
 import { formatList } from "./valueFormats.js";
 
@@ -21,13 +21,9 @@ export function formatDepartureStatus(t, timezone, departureAt, { nowAt, viewedD
 
 /** Returns one sentence for a screen reader: "Line 2 to Waikiki, 6:05 AM, in 7 min, last of the day". */
 export function describeDeparture(t, timezone, departure, status) {
-  const time = formatTime(t, timezone, departure.departureAt);
   return formatList(t, [
-    t("stopDetail.departure", {
-      line: formatLineName(departure.line),
-      headsign: formatName(departure.headsign),
-    }),
-    departure.isApproximate ? t("formats.approximateTime", { time }) : time,
+    formatTripName(t, departure),
+    describeTime(t, timezone, { at: departure.departureAt, isApproximate: departure.isApproximate }),
     status,
     departure.isFirst && t("stopDetail.firstOfDay"),
     departure.isLast && t("stopDetail.lastOfDay"),

@@ -6,25 +6,14 @@ import {
   listTransitLegs,
 } from "../schedule/itineraryDetails.js";
 import { MS_PER_SECOND } from "../utils/calendarDays.js";
-import { formatLineName, formatName } from "../utils/displayNames.js";
 import { getLocalDay } from "../utils/timeZones.js";
-import {
-  formatCountdown,
-  formatDuration,
-  formatRelativeDate,
-  formatShortDate,
-  formatTime,
-} from "./timeFormats.js";
+import { describeTime, formatLineTitle } from "./lineFormats.js";
+import { formatCountdown, formatDuration, formatRelativeDate, formatShortDate } from "./timeFormats.js";
 import { formatDistance, formatList } from "./valueFormats.js";
 
 /** `endpoint` is a result of `resolveEndpoint`. */
 export function formatEndpointName(t, endpoint) {
   return endpoint.name ?? t("planner.myLocation");
-}
-
-/** "Line 2 to Waikiki" */
-export function formatRide(t, line, headsign) {
-  return t("stopDetail.departure", { line: formatLineName(line), headsign: formatName(headsign) });
 }
 
 export function formatWalkDuration(t, { departureAt, arrivalAt }) {
@@ -33,11 +22,6 @@ export function formatWalkDuration(t, { departureAt, arrivalAt }) {
 
 export function formatClockDuration(t, { departureAt, arrivalAt }) {
   return formatDuration(t, Math.max(getClockDurationSec(departureAt, arrivalAt), 1));
-}
-
-function describeTime(t, timezone, at, isApproximate) {
-  const time = formatTime(t, timezone, at);
-  return isApproximate ? t("formats.approximateTime", { time }) : time;
 }
 
 function formatLeaveStatus(t, itinerary, nowAt) {
@@ -63,7 +47,7 @@ export function describeItinerary({ t, isMetric }, schedule, itinerary, nowAt) {
   const { timezone } = schedule.feed;
   const { departureAt, arrivalAt, transferCount, walkDistanceM } = itinerary;
   const { isDepartureApproximate, isArrivalApproximate } = getApproximateFlags(schedule, itinerary);
-  const lineNames = listTransitLegs(itinerary).map((leg) => formatLineName(leg.line));
+  const lineNames = listTransitLegs(itinerary).map((leg) => formatLineTitle(t, leg.line));
   const hasRide = lineNames.length > 0;
   const duration = formatClockDuration(t, itinerary);
   const status = formatLeaveStatus(t, itinerary, nowAt);
@@ -76,10 +60,9 @@ export function describeItinerary({ t, isMetric }, schedule, itinerary, nowAt) {
       }),
   ];
   const times = t("planner.times", {
-    departure: describeTime(t, timezone, departureAt, isDepartureApproximate),
-    arrival: describeTime(t, timezone, arrivalAt, isArrivalApproximate),
+    departure: describeTime(t, timezone, { at: departureAt, isApproximate: isDepartureApproximate }),
+    arrival: describeTime(t, timezone, { at: arrivalAt, isApproximate: isArrivalApproximate }),
   });
-  const lines = hasRide && t("stops.lines", { count: lineNames.length, names: formatList(t, lineNames) });
-  const label = formatList(t, [times, ...dates, duration, lines, ...details, status]);
+  const label = formatList(t, [times, ...dates, duration, ...lineNames, ...details, status]);
   return { duration, status, dates, details, label };
 }

@@ -9,9 +9,9 @@ export function formatDirection(t, { headsigns, viaStop }) {
   return t("lines.destinationVia", { headsign, stop: formatName(viaStop.name) });
 }
 
-/** "Line 2 to Waikiki" */
+/** "Line 2 to Waikiki" or "W Line to Waikiki" */
 export function formatTripName(t, { line, headsign }) {
-  return t("stopDetail.departure", { line: formatLineName(line), headsign: formatName(headsign) });
+  return t("stopDetail.departure", { line: formatLineTitle(t, line), headsign: formatName(headsign) });
 }
 
 /** Returns the line's long name, or "" if its badge already shows that. */

@@ -1,8 +1,11 @@
 /** The colors of drawn maps. */
+import { memoizeByObject } from "../utils/collections.js";
 import { ACCENTS, COLORS } from "./colors.js";
 import { getContrastRatio, getLineColors } from "./lineColors.js";
 
-const MIN_PATH_CONTRAST_RATIO = 1.15;
+/** WCAG's minimum for graphics. */
+const MIN_PATH_CONTRAST_RATIO = 3;
+const DARKENING_FACTOR = 0.95;
 
 export const MAP_COLORS = {
   background: COLORS.surfaceMuted,
@@ -19,8 +22,17 @@ export const PIN_COLORS = {
   destination: COLORS.danger,
 };
 
-/** Returns the line's color, or slate if that color, such as white, is invisible on the map. */
-export function getPathColor(line) {
-  const { color } = getLineColors(line);
-  return getContrastRatio(color, MAP_COLORS.background) >= MIN_PATH_CONTRAST_RATIO ? color : ACCENTS.slate;
+function darkenColor(hexColor) {
+  return hexColor.replace(/\w\w/g, (channel) =>
+    Math.floor(parseInt(channel, 16) * DARKENING_FACTOR)
+      .toString(16)
+      .padStart(2, "0"),
+  );
 }
+
+/** Returns the color of a line's path on a map or a route strip: its own, darkened until it is distinct. */
+export const getPathColor = memoizeByObject((line) => {
+  let { color } = getLineColors(line);
+  while (getContrastRatio(color, MAP_COLORS.background) < MIN_PATH_CONTRAST_RATIO) color = darkenColor(color);
+  return color;
+});

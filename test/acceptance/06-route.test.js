@@ -47,7 +47,7 @@ test("a route on one line has no transfer, departs before it arrives, and the ma
   await chooseEndpoint("To", /^B,/);
 
   expect(await findItineraryLabels()).toEqual([
-    "Leave 7:10 AM, arrive 7:25 AM, 15 min, line 2, No transfers, Leave in 10 min",
+    "Leave 7:10 AM, arrive 7:25 AM, 15 min, Line 2, No transfers, Leave in 10 min",
   ]);
   await openFirstItinerary();
   await waitFor(() =>

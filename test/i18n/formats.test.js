@@ -90,7 +90,7 @@ test("a departure reads as one sentence", () => {
 
 test("a placeholder inside a value stays literal", () => {
   expect(t("stopDetail.departure", { line: "{{headsign}} $&", headsign: "Kalihi" })).toBe(
-    "Line {{headsign}} $& to Kalihi",
+    "{{headsign}} $& to Kalihi",
   );
 });
 

@@ -25,6 +25,17 @@ function hasAccessibleAncestor({ parent }) {
   );
 }
 
+function hasHiddenAncestor({ parent }) {
+  return Boolean(parent) && (parent.props["aria-hidden"] === true || hasHiddenAncestor(parent));
+}
+
+test("hides the screen behind it with aria-hidden, because Android ignores aria-modal", async () => {
+  await renderAlarmSheet();
+
+  expect(hasHiddenAncestor(screen.getByLabelText("Back", { includeHiddenElements: true }))).toBe(true);
+  expect(hasHiddenAncestor(getButton("Set"))).toBe(false);
+});
+
 describe("the lead time", () => {
   test("starts at 5 minutes", async () => {
     await renderAlarmSheet();

@@ -1,6 +1,7 @@
 // Tests the itinerary screen. The time is Monday at 07:00.
 import "../support/bottomSheetMock.js";
 import { screen } from "@testing-library/react-native";
+import { encodeAlerts, serveAdvisorySources } from "../support/advisoryFixtures.js";
 import { buildStops, buildTrip } from "../support/plannerFixtures.js";
 import { openFirstItinerary, renderSearch } from "../support/plannerScreen.js";
 import { advanceClock, pressButton, pressControl } from "../support/screenActions.js";
@@ -27,23 +28,37 @@ async function renderItinerary() {
 test("lists headsigns, staying on board, walks and waits in order", async () => {
   await renderItinerary();
 
-  const steps = screen.getAllByText(/^(Waikiki|Hawaii Kai|Kahala|Stay on|Walk to|Wait)/);
+  const steps = screen.getAllByText(/^(To Waikiki|To Hawaii Kai|To Kahala|Stay on|Walk to|Wait)/);
 
   expect(steps.map((element) => element.props.children)).toEqual([
-    "Waikiki",
+    "To Waikiki",
     "Stay on board",
-    "Hawaii Kai",
+    "To Hawaii Kai",
     "Walk to On",
     "Wait 8 min",
-    "Kahala",
+    "To Kahala",
     "Walk to Z",
   ]);
+});
+
+test("keeps a saved route's star after a visit to an advisory of its last line", async () => {
+  const alerts = encodeAlerts([{ title: "Kahala detour", selectors: [{ lineId: "1" }] }]);
+  const { advisorySources } = await serveAdvisorySources({ "gtfs-realtime": alerts });
+  await renderSearch({ feed, system: { advisorySources } });
+  await openFirstItinerary();
+
+  await pressButton("Add to Favorites");
+  await pressButton("1 advisory mentions Line 1");
+  await screen.findByRole("heading", { name: "Kahala detour" });
+  await pressButton("Back");
+
+  expect(await screen.findByRole("button", { name: "Remove from Favorites" })).toBeOnTheScreen();
 });
 
 test("counts no transfer for staying on board", async () => {
   await renderItinerary();
 
-  expect(screen.getByLabelText(/lines 8, 23, 1, 1 transfer/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/Line 8, Line 23, Line 1, 1 transfer/)).toBeOnTheScreen();
 });
 
 test("shows a ride's intermediate stops on request", async () => {

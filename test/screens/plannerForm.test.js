@@ -95,7 +95,7 @@ test("endpoints of different modes prompt for Both, which is remembered", async 
 
   await pressControl("radio", "Both");
 
-  expect(await screen.findByLabelText(/lines 1, Sky, 1 transfer/)).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/Line 1, Line Sky, 1 transfer/)).toBeOnTheScreen();
   await restartApp({ url: "/route" });
   expect(await screen.findByRole("radio", { name: "Both" })).toBeChecked();
 });
@@ -125,7 +125,7 @@ test("plans to a landmark", async () => {
   await chooseEndpoint("To", /^Honolulu Zoo/);
 
   expect(await findItineraryLabels()).toEqual([
-    "Leave 7:10 AM, arrive 7:30 AM, 20 min, line 1, No transfers, Leave in 10 min",
+    "Leave 7:10 AM, arrive 7:30 AM, 20 min, Line 1, No transfers, Leave in 10 min",
   ]);
 });
 

@@ -38,7 +38,7 @@ test("a rider who picks the stop on the wrong side of the street is shown the tr
   await chooseEndpoint("From", /^King St, Stop 101, Southbound/);
 
   expect(await findItineraryLabels()).toEqual([
-    "Leave 7:09 AM, arrive 7:30 AM, 21 min, line 1, No transfers, 80 ft walk, Leave in 9 min",
+    "Leave 7:09 AM, arrive 7:30 AM, 21 min, Line 1, No transfers, 80 ft walk, Leave in 9 min",
   ]);
   expect(screen.getByText("More ways to go")).toBeOnTheScreen();
   await openFirstItinerary();
@@ -65,7 +65,7 @@ test("drops a trip that has left without a loading state in between", async () =
   expect(screen.queryByLabelText(/Loading|Already left/)).not.toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByLabelText(/^Leave 7:00 AM/)).not.toBeOnTheScreen());
   expect(await findItineraryLabels()).toEqual([
-    "Leave 7:30 AM, arrive 7:50 AM, 20 min, line 1, No transfers, Leave in 29 min",
+    "Leave 7:30 AM, arrive 7:50 AM, 20 min, Line 1, No transfers, Leave in 29 min",
   ]);
 });
 
@@ -91,9 +91,9 @@ test("Arrive by lists the latest departure first and marks a trip that has left"
 
   expect(screen.getByLabelText("Change time, 8:00 AM")).toBeOnTheScreen();
   expect(await findItineraryLabels()).toEqual([
-    "Leave 7:30 AM, arrive 7:50 AM, 20 min, line 1, No transfers, Leave in 30 min",
-    "Leave 7:00 AM, arrive 7:20 AM, 20 min, line 1, No transfers, Leave now",
-    "Leave 6:40 AM, arrive 7:00 AM, 20 min, line 1, No transfers, Already left",
+    "Leave 7:30 AM, arrive 7:50 AM, 20 min, Line 1, No transfers, Leave in 30 min",
+    "Leave 7:00 AM, arrive 7:20 AM, 20 min, Line 1, No transfers, Leave now",
+    "Leave 6:40 AM, arrive 7:00 AM, 20 min, Line 1, No transfers, Already left",
   ]);
 });
 
@@ -101,7 +101,7 @@ test("offers the day's next trip when it is beyond both windows", async () => {
   await renderSearch({ feed: { stops, trips: [buildTrip("1", "A 17:00, Z 17:20")] } });
 
   expect(await findItineraryLabels()).toEqual([
-    "Leave 5:00 PM, arrive 5:20 PM, 20 min, line 1, No transfers",
+    "Leave 5:00 PM, arrive 5:20 PM, 20 min, Line 1, No transfers",
   ]);
   expect(screen.getByText("Nothing leaves for several hours. This is the next trip.")).toBeOnTheScreen();
 });
@@ -113,9 +113,9 @@ test("after the last trip, the button shows the next day's first trips", async (
   await pressButton("Show the next day's first trips");
 
   expect(await findItineraryLabels()).toEqual([
-    "Leave 6:40 AM, arrive 7:00 AM, Tomorrow, 20 min, line 1, No transfers",
-    "Leave 7:00 AM, arrive 7:20 AM, Tomorrow, 20 min, line 1, No transfers",
-    "Leave 7:30 AM, arrive 7:50 AM, Tomorrow, 20 min, line 1, No transfers",
+    "Leave 6:40 AM, arrive 7:00 AM, Tomorrow, 20 min, Line 1, No transfers",
+    "Leave 7:00 AM, arrive 7:20 AM, Tomorrow, 20 min, Line 1, No transfers",
+    "Leave 7:30 AM, arrive 7:50 AM, Tomorrow, 20 min, Line 1, No transfers",
   ]);
 });
 

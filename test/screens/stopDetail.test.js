@@ -75,6 +75,18 @@ describe("departures", () => {
     ]);
   });
 
+  test("of the last 10 minutes shrink to their line and time when there are more than two", async () => {
+    await renderStop({ feed: { trips: buildTrips(["05:00", "06:52", "06:55", "06:58", "07:05"]) } });
+
+    expect(screen.getByLabelText("Line 2 to Waikiki, 6:55 AM, 5 min ago")).toHaveTextContent("26:55");
+  });
+
+  test("omit the word Line before a line name that is a word", async () => {
+    await renderStop({ feed: { trips: buildTrips(["05:00", "09:00", "22:00"], { lineId: "W LINE" }) } });
+
+    expect(screen.getByLabelText("W Line to Waikiki, 9:00 AM")).toBeOnTheScreen();
+  });
+
   test("are dimmed once their time has passed", async () => {
     const { adapters } = await renderStop({ feed: { trips: buildTrips(["07:01"]) } });
     const getHeadsign = (label) => within(screen.getByLabelText(label)).getByText("Waikiki");
@@ -107,7 +119,7 @@ describe("the day's first and last departures", () => {
       nowAt: parseLocalTime("00:30", "2027-01-16"),
     });
 
-    expect(screen.getByLabelText("Friday night, All lines, first 5:00 AM, last 1:10 AM")).toBeOnTheScreen();
+    expect(screen.getByLabelText("Friday night, Line 2, first 5:00 AM, last 1:10 AM")).toBeOnTheScreen();
   });
 });
 
@@ -130,6 +142,20 @@ describe("a serving line", () => {
     expect(labels).toHaveLength(20);
     expect(labels[0]).toBe("Line 13 to Liliha, 7:15 AM, in 15 min");
     expect(labels[19]).toBe("Line 13 to Liliha, 4:45 PM");
+  });
+
+  test("has its own last departure marked when tapped", async () => {
+    await renderStop({ feed: frequentFeed, nowAt: parseLocalTime("19:00") });
+
+    await pressControl("radio", /^Line 13,/);
+
+    expect(screen.getByLabelText("Line 13 to Liliha, 8:45 PM, last of the day")).toBeOnTheScreen();
+  });
+
+  test("that is the stop's only one shows its first and last time once", async () => {
+    await renderStop({ feed: { trips: buildTrips(["05:00", "22:00"]) } });
+
+    expect(getLabels(/first 5:00 AM|All lines/)).toEqual(["Today, Line 2, first 5:00 AM, last 10:00 PM"]);
   });
 
   test("is deselected by All lines", async () => {

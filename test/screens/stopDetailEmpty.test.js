@@ -30,12 +30,30 @@ test("says that the last stop of every trip has arrivals only", async () => {
   expect(screen.getByText("Arrivals only")).toBeOnTheScreen();
 });
 
-test("names the date on which the schedule ended", async () => {
-  await renderStop({ feed: { services: [{ id: "ALL", endDate: "2027-01-09" }], trips } });
+describe("after the schedule's end", () => {
+  const endedFeed = { services: [{ id: "ALL", endDate: "2027-01-09" }], trips };
 
-  expect(
-    screen.getByText("This schedule ended on Jan 9, 2027. Sync to get the latest one."),
-  ).toBeOnTheScreen();
+  test("names the end date once", async () => {
+    await renderApp({ feed: endedFeed, url: "/stop/A" });
+    await screen.findByText("No times for this date");
+
+    expect(screen.getAllByText(/Jan 9, 2027/)).toHaveLength(1);
+  });
+
+  test("does not claim that there is no service", async () => {
+    await renderApp({ feed: endedFeed, url: "/stop/A" });
+    await screen.findByText("No times for this date");
+
+    expect(screen.queryByText("No service")).not.toBeOnTheScreen();
+  });
+
+  test("leads to Sync", async () => {
+    await renderApp({ feed: endedFeed, url: "/stop/A" });
+
+    await pressButton("Get the latest schedule");
+
+    expect(await screen.findByRole("button", { name: "Sync" })).toBeOnTheScreen();
+  });
 });
 
 test("leads from an unknown stop to the Stops tab", async () => {

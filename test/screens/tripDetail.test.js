@@ -35,7 +35,7 @@ test("goes on through a stay-on-board join", async () => {
   expect(getRowLabels()).toEqual([
     "A, 8:00 AM, Your stop",
     "B, 8:10 AM, Leaves 8:11 AM",
-    "Continues as line 66, Stay on board for Kailua",
+    "Continues as Line 66, Stay on board for Kailua",
     "C, 8:21 AM",
   ]);
 });

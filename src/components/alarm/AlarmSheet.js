@@ -1,4 +1,4 @@
-/** The bottom sheet that sets an arrival alarm. It is open while mounted, as the last child of a `Screen`. */
+/** The bottom sheet that sets an arrival alarm. It is open while mounted, as the `sheet` of a `Screen`. */
 import BottomSheet, { BottomSheetBackdrop, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useFocusEffect } from "expo-router";
 import { useCallback, useRef, useState } from "react";

@@ -1,5 +1,6 @@
 /** A next departure inside a favorite's row. It is not a control, because the whole row is one. */
 import { StyleSheet, View } from "react-native";
+import { useTextColumnStyle } from "../../hooks/useFontScale.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { COLORS } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
@@ -13,10 +14,11 @@ import { WrapRow } from "../WrapRow.js";
 /** `status` is the text below the time, or null. `details` are the lines of text below the headsign. */
 export function FavoriteDeparture({ departure, status, details }) {
   const { t } = useLocale();
+  const columnStyle = useTextColumnStyle(80);
   return (
     <WrapRow gap={SPACING.sm} style={styles.row}>
       <LineBadge line={departure.line} />
-      <View style={styles.description}>
+      <View style={[styles.description, columnStyle]}>
         <AppText>{formatName(departure.headsign)}</AppText>
         {details.map((detail) => (
           <AppText key={detail} variant="caption" color={COLORS.textSecondary}>
@@ -44,6 +46,6 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderColor: COLORS.border,
   },
-  description: { flexGrow: 1, flexBasis: 100, alignItems: "flex-start" },
+  description: { alignItems: "flex-start" },
   time: { marginLeft: "auto", alignItems: "flex-end" },
 });

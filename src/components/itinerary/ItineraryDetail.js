@@ -1,18 +1,16 @@
 /** The itinerary screen: summary, map, advisories, leg list and the alarm button. */
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useActiveInstalledSystem } from "../../hooks/useSystems.js";
-import { formatEndpointName, formatRide } from "../../i18n/itineraryFormats.js";
+import { formatEndpointName } from "../../i18n/itineraryFormats.js";
+import { formatTripName } from "../../i18n/lineFormats.js";
 import { getLegHeadsign, listAlightingLegs, listTransitLegs } from "../../schedule/itineraryDetails.js";
-import { COLORS } from "../../theme/colors.js";
-import { SPACING } from "../../theme/layout.js";
 import { formatName } from "../../utils/displayNames.js";
 import { AdvisoryNotes } from "../advisories/AdvisoryNotes.js";
 import { AlarmBanner } from "../alarm/AlarmBanner.js";
+import { AlarmBar } from "../alarm/AlarmBar.js";
 import { AlarmSheet } from "../alarm/AlarmSheet.js";
-import { Button } from "../Button.js";
 import { RowCard } from "../Card.js";
 import { FavoriteButton } from "../favorites/FavoriteButton.js";
 import { Note } from "../Note.js";
@@ -43,13 +41,22 @@ export function ItineraryDetail({
   const alarmTargets = listAlightingLegs(itinerary).map((leg) => ({
     arrivalAt: leg.arrivalAt,
     stopName: formatName(leg.toStop.name),
-    summary: formatRide(t, leg.line, getLegHeadsign(openSchedule.schedule, leg)),
+    summary: formatTripName(t, { line: leg.line, headsign: getLegHeadsign(openSchedule.schedule, leg) }),
   }));
   return (
     <Screen
       title={t("planner.toName", { name: formatEndpointName(t, destination) })}
       subtitle={t("planner.fromName", { name: formatEndpointName(t, origin) })}
       action={<FavoriteButton target={{ kind: "route", ...route }} />}
+      sheet={
+        isAlarmSheetOpen && (
+          <AlarmSheet
+            targets={alarmTargets}
+            initialIndex={alarmTargets.length - 1}
+            onClose={() => setIsAlarmSheetOpen(false)}
+          />
+        )
+      }
     >
       <ScreenScroll>
         {isScheduleReplaced ? (
@@ -71,32 +78,7 @@ export function ItineraryDetail({
         />
         <LegList itinerary={itinerary} origin={origin} destination={destination} />
       </ScreenScroll>
-      {alarmTargets.length > 0 && (
-        <View style={styles.footer}>
-          <Button
-            variant="primary"
-            icon="alarm"
-            label={t("planner.setAlarm")}
-            onPress={() => setIsAlarmSheetOpen(true)}
-          />
-        </View>
-      )}
-      {isAlarmSheetOpen && (
-        <AlarmSheet
-          targets={alarmTargets}
-          initialIndex={alarmTargets.length - 1}
-          onClose={() => setIsAlarmSheetOpen(false)}
-        />
-      )}
+      {alarmTargets.length > 0 && <AlarmBar onPress={() => setIsAlarmSheetOpen(true)} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  footer: {
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.sm,
-    borderTopWidth: 1,
-    borderColor: COLORS.border,
-  },
-});

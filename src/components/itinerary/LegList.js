@@ -4,12 +4,13 @@ import { useDirections } from "../../hooks/useDirections.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { formatEndpointName, formatWalkDuration } from "../../i18n/itineraryFormats.js";
+import { formatLineTitle } from "../../i18n/lineFormats.js";
 import { formatDuration } from "../../i18n/timeFormats.js";
 import { formatDistance } from "../../i18n/valueFormats.js";
 import { listItinerarySteps } from "../../schedule/itineraryDetails.js";
 import { COLORS, TONES } from "../../theme/colors.js";
 import { RADIUS, SPACING } from "../../theme/layout.js";
-import { formatLineName, formatName } from "../../utils/displayNames.js";
+import { formatName } from "../../utils/displayNames.js";
 import { getLocalDay } from "../../utils/timeZones.js";
 import { RowCard } from "../Card.js";
 import { Icon } from "../Icon.js";
@@ -69,7 +70,7 @@ function StayOnBoardStep({ step }) {
     <ListRow
       leading={<Icon name="link" color={TONES.success.text} />}
       title={t("planner.stayOnBoard")}
-      subtitle={t(`planner.continuesAs.${step.line.mode}`, { line: formatLineName(step.line) })}
+      subtitle={t(`planner.continuesAs.${step.line.mode}`, { line: formatLineTitle(t, step.line) })}
       style={styles.stayOnBoard}
     />
   );

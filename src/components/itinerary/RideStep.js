@@ -3,7 +3,8 @@ import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
-import { formatClockDuration, formatRide } from "../../i18n/itineraryFormats.js";
+import { formatClockDuration } from "../../i18n/itineraryFormats.js";
+import { formatTripName } from "../../i18n/lineFormats.js";
 import { formatShortDate } from "../../i18n/timeFormats.js";
 import { joinDetails } from "../../i18n/valueFormats.js";
 import { SPACING } from "../../theme/layout.js";
@@ -51,9 +52,9 @@ export function RideStep({ step, departureDay }) {
     <View style={styles.ride}>
       <ListRow
         accessible
-        aria-label={formatRide(t, line, headsign)}
+        aria-label={formatTripName(t, step)}
         leading={<LineBadge line={line} />}
-        title={formatName(headsign)}
+        title={t("lines.destination", { headsign: formatName(headsign) })}
         style={styles.header}
       />
       <StopTimeRow stopTime={stopTimes[0]} isFirst {...rowProps} />

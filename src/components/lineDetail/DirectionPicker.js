@@ -1,4 +1,5 @@
 /** A line's directions, by headsign. They are stacked because a headsign can fill the screen's width. */
+import { memo } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { formatDirection } from "../../i18n/lineFormats.js";
@@ -7,7 +8,7 @@ import { RowCard } from "../Card.js";
 import { Icon } from "../Icon.js";
 import { ListRow } from "../ListRow.js";
 
-export function DirectionPicker({ directionNames, directionId, onChange }) {
+export const DirectionPicker = memo(function DirectionPicker({ directionNames, directionId, onChange }) {
   const { t } = useLocale();
   return (
     <View role="radiogroup">
@@ -38,7 +39,7 @@ export function DirectionPicker({ directionNames, directionId, onChange }) {
       </RowCard>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   selectedRow: { backgroundColor: COLORS.primaryTint },

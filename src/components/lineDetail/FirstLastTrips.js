@@ -1,6 +1,8 @@
 /** The first and the last trip of a direction's service day. Each opens Trip detail. */
 import { router } from "expo-router";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+import { useTextColumnStyle } from "../../hooks/useFontScale.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useCurrentDay } from "../../hooks/useNow.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
@@ -20,10 +22,10 @@ import { Touchable } from "../Touchable.js";
 const MIN_TRIP_WIDTH = 120;
 
 /** These trips often cover only part of the line, so the origin shows, and a headsign other than `mainHeadsign`. */
-function TripButton({ label, dayName, viewedDay, departure, mainHeadsign }) {
+const TripButton = memo(function TripButton({ label, dayName, viewedDay, mainHeadsign, ...departure }) {
   const { t } = useLocale();
   const schedule = useSchedule();
-  const { fontScale } = useWindowDimensions();
+  const columnStyle = useTextColumnStyle(MIN_TRIP_WIDTH);
   const { tripIndex, departureAt, serviceDay, isApproximate, stop, headsign } = departure;
   const details = [t("lines.origin", { stop: formatName(stop.name) })];
   if (headsign !== mainHeadsign) details.push(t("lines.destination", { headsign: formatName(headsign) }));
@@ -32,7 +34,7 @@ function TripButton({ label, dayName, viewedDay, departure, mainHeadsign }) {
     <Touchable
       aria-label={formatList(t, [label, dayName, time, ...details])}
       onPress={() => router.push(getTripPath(schedule, { tripIndex, serviceDay }))}
-      style={[styles.trip, { flexBasis: MIN_TRIP_WIDTH * fontScale }]}
+      style={columnStyle}
     >
       <View style={styles.time}>
         <SpanTime
@@ -52,7 +54,7 @@ function TripButton({ label, dayName, viewedDay, departure, mainHeadsign }) {
       ))}
     </Touchable>
   );
-}
+});
 
 /** `headsigns` are those that name the direction. */
 export function FirstLastTrips({ board, headsigns, viewedDay }) {
@@ -64,8 +66,8 @@ export function FirstLastTrips({ board, headsigns, viewedDay }) {
     <Card style={styles.card}>
       <AppText variant="label">{dayName}</AppText>
       <View style={styles.trips}>
-        <TripButton label={t("lines.firstTrip")} departure={board.firstTrip} {...sharedProps} />
-        <TripButton label={t("lines.lastTrip")} departure={board.lastTrip} {...sharedProps} />
+        <TripButton label={t("lines.firstTrip")} {...board.firstTrip} {...sharedProps} />
+        <TripButton label={t("lines.lastTrip")} {...board.lastTrip} {...sharedProps} />
       </View>
     </Card>
   );
@@ -74,6 +76,5 @@ export function FirstLastTrips({ board, headsigns, viewedDay }) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: SPACING.md },
   trips: { flexDirection: "row", flexWrap: "wrap", gap: SPACING.md },
-  trip: { flexGrow: 1, flexShrink: 1 },
   time: { flexDirection: "row", alignItems: "center", justifyContent: "space-between" },
 });

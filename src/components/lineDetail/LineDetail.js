@@ -1,5 +1,4 @@
 /** The Line detail screen. */
-import { router } from "expo-router";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLineBoard } from "../../hooks/useLineBoard.js";
@@ -9,7 +8,7 @@ import { useSchedule } from "../../hooks/useSchedule.js";
 import { formatLineTitle, formatLongName } from "../../i18n/lineFormats.js";
 import { findLine } from "../../schedule/lookup.js";
 import { SPACING } from "../../theme/layout.js";
-import { getLineTimetablePath, getStopPath } from "../../utils/routerPaths.js";
+import { getLineTimetablePath } from "../../utils/routerPaths.js";
 import { AdvisoryNotes } from "../advisories/AdvisoryNotes.js";
 import { ApproximateNote } from "../ApproximateNote.js";
 import { CardSegment } from "../Card.js";
@@ -27,7 +26,6 @@ import { LineStopRow } from "./LineStopRow.js";
 import { NoLineService } from "./NoLineService.js";
 
 function LineContent({ line }) {
-  const { t } = useLocale();
   const nowAt = useNow();
   const [chosenAt, setChosenAt] = useState(null);
   const [directionId, setDirectionId] = useState(null);
@@ -41,7 +39,6 @@ function LineContent({ line }) {
 
   function renderRow({ item: row, index }) {
     const ends = { isFirst: index === 0, isLast: index === rows.length - 1 };
-    const stopQuery = { stopId: row.stop.id, mode: line.mode, lineId: line.id, at: chosenAt };
     return (
       <CardSegment hasDivider={false} {...ends}>
         <LineStopRow
@@ -49,7 +46,7 @@ function LineContent({ line }) {
           row={row}
           nowAt={nowAt}
           viewedDay={viewedDay}
-          onPress={() => router.push(getStopPath(stopQuery))}
+          chosenAt={chosenAt}
           {...ends}
         />
       </CardSegment>
@@ -74,27 +71,29 @@ function LineContent({ line }) {
     </View>
   );
   return (
-    <Screen
-      title={formatLineTitle(t, line)}
-      subtitle={formatLongName(line)}
-      action={<FavoriteButton target={{ kind: "line", line }} />}
-    >
-      <ScreenList
-        data={rows}
-        renderItem={renderRow}
-        ListHeaderComponent={header}
-        ListFooterComponent={
-          <ApproximateNote times={rows.map((row) => row.nextTime)} style={styles.footer} />
-        }
-      />
-    </Screen>
+    <ScreenList
+      data={rows}
+      renderItem={renderRow}
+      ListHeaderComponent={header}
+      ListFooterComponent={<ApproximateNote times={rows.map((row) => row.nextTime)} style={styles.footer} />}
+    />
   );
 }
 
 export function LineDetail({ lineId }) {
   const { t } = useLocale();
   const line = findLine(useSchedule(), lineId);
-  if (line) return <LineContent line={line} />;
+  if (line) {
+    return (
+      <Screen
+        title={formatLineTitle(t, line)}
+        subtitle={formatLongName(line)}
+        action={<FavoriteButton target={{ kind: "line", line }} />}
+      >
+        <LineContent line={line} />
+      </Screen>
+    );
+  }
   return (
     <NotFoundScreen
       title={t("lines.notFoundTitle")}

@@ -4,15 +4,20 @@ import { useSchedule } from "../../hooks/useSchedule.js";
 import { formatFullDate, formatShortDate } from "../../i18n/timeFormats.js";
 import { Button } from "../Button.js";
 import { Note } from "../Note.js";
+import { ScheduleEndedCard } from "../sync/ScheduleEndedCard.js";
 
 export function NoLineService({ board: { serviceDay, nextSpan }, onChangeTime }) {
   const { t } = useLocale();
   const { validThroughDay } = useSchedule().feed;
   if (!nextSpan) {
-    const reason = serviceDay > validThroughDay ? "scheduleEnded" : "noMoreService";
+    if (serviceDay > validThroughDay) return <ScheduleEndedCard />;
     const endDate = formatFullDate(t, validThroughDay);
     return (
-      <Note tone="warning" icon="calendar-outline" message={t(`lines.noService.${reason}`, { endDate })} />
+      <Note
+        tone="warning"
+        icon="calendar-outline"
+        message={t("lines.noService.noMoreService", { endDate })}
+      />
     );
   }
   const dates = { date: formatShortDate(t, serviceDay), nextDate: formatShortDate(t, nextSpan.serviceDay) };

@@ -36,7 +36,7 @@ const LineRow = memo(function LineRow({ line, headsign }) {
   );
 });
 
-export function LineList({ searchText }) {
+export const LineList = memo(function LineList({ searchText }) {
   const { t } = useLocale();
   const schedule = useSchedule();
   const mode = useMode();
@@ -59,7 +59,7 @@ export function LineList({ searchText }) {
       ListEmptyComponent={<EmptyState icon="search" title={t("lines.noMatchTitle")} message={emptyMessage} />}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: { minWidth: 50 },

@@ -2,6 +2,7 @@
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useDirections } from "../../hooks/useDirections.js";
+import { useTextColumnStyle } from "../../hooks/useFontScale.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { formatDuration } from "../../i18n/timeFormats.js";
 import { formatDistance, formatList } from "../../i18n/valueFormats.js";
@@ -29,6 +30,7 @@ function openStop(stop, mode) {
 function DirectionsRow({ row: { stop, distanceM, compassPoint, walkDurationSec } }) {
   const { t, isMetric } = useLocale();
   const openDirections = useDirections();
+  const columnStyle = useTextColumnStyle(110);
   const distance = t(`nearest.distance.${compassPoint}`, {
     distance: formatDistance(t, distanceM, isMetric),
   });
@@ -36,7 +38,7 @@ function DirectionsRow({ row: { stop, distanceM, compassPoint, walkDurationSec }
     walkDurationSec !== null && t("nearest.walk", { duration: formatDuration(t, walkDurationSec) });
   return (
     <WrapRow gap={SPACING.md} style={styles.directions}>
-      <View accessible aria-label={formatList(t, [distance, walk])} style={styles.distance}>
+      <View accessible aria-label={formatList(t, [distance, walk])} style={columnStyle}>
         <AppText variant="label">{distance}</AppText>
         {walk && (
           <AppText variant="caption" color={COLORS.textSecondary}>
@@ -84,7 +86,6 @@ export function NearestStopCard({ row, mode, day, nowAt }) {
 
 const styles = StyleSheet.create({
   directions: { paddingHorizontal: SPACING.md, paddingVertical: 2, backgroundColor: COLORS.primaryTint },
-  distance: { flexGrow: 1, flexBasis: 110 },
   action: { alignItems: "center", justifyContent: "center" },
   emptyReason: { padding: SPACING.md },
 });

@@ -3,7 +3,6 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useCurrentDay } from "../../hooks/useNow.js";
 import { LEAVE_NOW } from "../../hooks/usePlannerForm.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
-import { formatFullDate } from "../../i18n/timeFormats.js";
 import { formatDistance } from "../../i18n/valueFormats.js";
 import { POSITION_WALK_M } from "../../routing/searchPresets.js";
 import { listModes } from "../../schedule/listings.js";
@@ -11,11 +10,11 @@ import { getInstant, getLocalDay } from "../../utils/timeZones.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { EmptyState } from "../EmptyState.js";
+import { ScheduleEndedCard } from "../sync/ScheduleEndedCard.js";
 
 const REASON_ICONS = {
   sameEndpoint: "location",
   otherMode: "train",
-  scheduleEnded: "calendar",
   noStopNearOrigin: "walk",
   noStopNearDestination: "walk",
   noEarlierTrips: "time",
@@ -27,7 +26,8 @@ export function NoItineraries({ reason, form, request }) {
   const { t, isMetric } = useLocale();
   const schedule = useSchedule();
   const currentDay = useCurrentDay();
-  const { timezone, validThroughDay } = schedule.feed;
+  if (reason === "scheduleEnded") return <ScheduleEndedCard />;
+  const { timezone } = schedule.feed;
   const requestDay = getLocalDay(timezone, request.at);
 
   function showFirstTrips(day) {
@@ -40,10 +40,7 @@ export function NoItineraries({ reason, form, request }) {
     noLaterTrips: () => showFirstTrips(requestDay + 1),
   }[reason];
   const keyPrefix = `planner.empty.${reason}`;
-  const message = t(`${keyPrefix}.message`, {
-    date: formatFullDate(t, validThroughDay),
-    distance: formatDistance(t, POSITION_WALK_M, isMetric),
-  });
+  const message = t(`${keyPrefix}.message`, { distance: formatDistance(t, POSITION_WALK_M, isMetric) });
   return (
     <Card>
       <EmptyState icon={REASON_ICONS[reason]} title={t(`${keyPrefix}.title`)} message={message}>

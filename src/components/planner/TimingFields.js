@@ -1,6 +1,7 @@
 /** The choice between Depart after and Arrive by, and its date and time. */
+import { useAdapters } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useNow } from "../../hooks/useNow.js";
+import { getMinuteStart } from "../../hooks/useNow.js";
 import { LEAVE_NOW } from "../../hooks/usePlannerForm.js";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "../../utils/calendarDays.js";
 import { DateTimeField } from "../DateTimeField.js";
@@ -16,14 +17,19 @@ function getDefaultDeadline(nowAt) {
 
 export function TimingFields({ time, onChange }) {
   const { t } = useLocale();
-  const nowAt = useNow();
+  const { clock } = useAdapters();
   const timing = time.timing === "arriveBy" ? "arriveBy" : "departAfter";
 
   function changeTiming(newTiming) {
     if (newTiming === timing) return;
     if (time.isDefaultDeadline) onChange(LEAVE_NOW);
     else if (time.chosenAt !== null) onChange({ timing: newTiming, chosenAt: time.chosenAt });
-    else onChange({ timing: newTiming, chosenAt: getDefaultDeadline(nowAt), isDefaultDeadline: true });
+    else
+      onChange({
+        timing: newTiming,
+        chosenAt: getDefaultDeadline(getMinuteStart(clock.getNow())),
+        isDefaultDeadline: true,
+      });
   }
 
   return (

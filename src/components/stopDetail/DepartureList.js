@@ -2,24 +2,40 @@
 import { ApproximateNote } from "../ApproximateNote.js";
 import { RowCard } from "../Card.js";
 import { DepartureRow } from "../DepartureRow.js";
+import { RecentDepartures } from "./RecentDepartures.js";
 
-export function DepartureList({ board, nowAt, viewedDay }) {
-  const departures = [...board.recentDepartures, ...board.departures];
-  if (departures.length === 0) return null;
+/** More full rows than this would push the next departure down the screen. */
+const MAX_PAST_ROW_COUNT = 2;
+
+/** A departure's own flags cover all lines. In one line's list, the ends of that line's `span` are marked too. */
+function markSpanEnds(departure, span) {
+  if (departure.serviceDay !== span?.serviceDay) return departure;
+  const { departureAt } = departure;
+  return { ...departure, isFirst: departureAt === span.firstAt, isLast: departureAt === span.lastAt };
+}
+
+export function DepartureList({ board: { recentDepartures, departures, span }, nowAt, viewedDay }) {
+  const allDepartures = [...recentDepartures, ...departures];
+  if (allDepartures.length === 0) return null;
+  const hasRecentGrid = recentDepartures.length > MAX_PAST_ROW_COUNT;
   return (
     <>
       <RowCard>
-        {departures.map((departure, index) => (
+        {hasRecentGrid && (
+          <RecentDepartures departures={recentDepartures} nowAt={nowAt} viewedDay={viewedDay} />
+        )}
+        {(hasRecentGrid ? departures : allDepartures).map((departure) => (
           <DepartureRow
             key={`${departure.serviceDay} ${departure.tripIndex} ${departure.stopPosition}`}
-            departure={departure}
+            departure={markSpanEnds(departure, span)}
             nowAt={nowAt}
             viewedDay={viewedDay}
-            isPast={index < board.recentDepartures.length}
+            isPast={recentDepartures.includes(departure)}
+            isNext={departure === departures[0]}
           />
         ))}
       </RowCard>
-      <ApproximateNote times={departures} />
+      <ApproximateNote times={allDepartures} />
     </>
   );
 }

@@ -1,16 +1,21 @@
 /** The lines that serve a stop, each with its first and last time. Selecting one filters the departures. */
+import { memo, useRef } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import { shallow } from "zustand/shallow";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { describeSpan } from "../../i18n/departureFormats.js";
+import { formatLineTitle } from "../../i18n/lineFormats.js";
 import { formatServiceDay, formatServiceTime } from "../../i18n/timeFormats.js";
 import { formatList } from "../../i18n/valueFormats.js";
 import { COLORS } from "../../theme/colors.js";
 import { RADIUS, SPACING } from "../../theme/layout.js";
-import { formatLineName } from "../../utils/displayNames.js";
 import { AppText } from "../AppText.js";
 import { LineBadge } from "../LineBadge.js";
 import { Touchable } from "../Touchable.js";
+
+/** Part of the previous option stays visible, as a sign that the row scrolls. */
+const SELECTED_OPTION_OFFSET = 56;
 
 function FilterOption({ isSelected, ...touchableProps }) {
   return (
@@ -36,11 +41,7 @@ function LineOption({ line, span, viewedDay, ...optionProps }) {
         t("stopDetail.lastTime", { time: formatSpanTime(span.lastAt) }),
       ]
     : [t("stopDetail.noService")];
-  const label = formatList(t, [
-    t("common.line", { name: formatLineName(line) }),
-    night,
-    describeSpan(t, timezone, span),
-  ]);
+  const label = formatList(t, [formatLineTitle(t, line), night, describeSpan(t, timezone, span)]);
   return (
     <FilterOption aria-label={label} {...optionProps}>
       <LineBadge line={line} />
@@ -55,11 +56,28 @@ function LineOption({ line, span, viewedDay, ...optionProps }) {
   );
 }
 
+/** Each tick builds new `lineSpans`, nearly always with the same values. */
+function arePropsEqual({ lineSpans: previousSpans, ...previousProps }, { lineSpans, ...nextProps }) {
+  const listValues = (entries) => entries.flatMap(({ line, span }) => [line, span?.firstAt, span?.lastAt]);
+  return shallow(previousProps, nextProps) && shallow(listValues(previousSpans), listValues(lineSpans));
+}
+
 /** `lineId` is the selected line, or null for all lines. */
-export function LineFilter({ lineSpans, lineId, viewedDay, onChange }) {
+export const LineFilter = memo(function LineFilter({ lineSpans, lineId, viewedDay, onChange }) {
   const { t } = useLocale();
+  const scrollRef = useRef(null);
+  // The line that was selected when the screen opened, until it has been scrolled into view.
+  const pendingLineIdRef = useRef(lineId);
+
+  function handleOptionLayout(line, { layout }) {
+    if (line.id !== pendingLineIdRef.current) return;
+    pendingLineIdRef.current = null;
+    scrollRef.current?.scrollTo({ x: layout.x - SELECTED_OPTION_OFFSET, animated: false });
+  }
+
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       role="radiogroup"
       showsHorizontalScrollIndicator={false}
@@ -80,12 +98,13 @@ export function LineFilter({ lineSpans, lineId, viewedDay, onChange }) {
           span={span}
           viewedDay={viewedDay}
           isSelected={line.id === lineId}
+          onLayout={({ nativeEvent }) => handleOptionLayout(line, nativeEvent)}
           onPress={() => onChange(line.id === lineId ? null : line.id)}
         />
       ))}
     </ScrollView>
   );
-}
+}, arePropsEqual);
 
 const styles = StyleSheet.create({
   scroll: { flexGrow: 0, marginHorizontal: -SPACING.lg },

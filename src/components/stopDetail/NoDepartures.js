@@ -6,11 +6,13 @@ import { getLocalDay } from "../../utils/timeZones.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { EmptyState } from "../EmptyState.js";
+import { ScheduleEndedCard } from "../sync/ScheduleEndedCard.js";
 
 /** `reason` is the departure board's `emptyReason`. */
 export function NoDepartures({ reason, onChangeTime }) {
   const { t } = useLocale();
   const { timezone, validThroughDay } = useSchedule().feed;
+  if (reason.type === "scheduleEnded") return <ScheduleEndedCard />;
   const hasLaterService = reason.type === "laterService";
   const date = hasLaterService
     ? formatShortDate(t, getLocalDay(timezone, reason.departureAt))

@@ -4,7 +4,7 @@ import { useDepartureBoard } from "../../hooks/useDepartureBoard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
-import { formatLineName } from "../../utils/displayNames.js";
+import { formatLineTitle } from "../../i18n/lineFormats.js";
 import { getStopTimetablePath } from "../../utils/routerPaths.js";
 import { getLocalDay } from "../../utils/timeZones.js";
 import { DateTimeField } from "../DateTimeField.js";
@@ -24,25 +24,28 @@ export function StopSchedule({ stop, mode, line, initialAt, onChangeLine }) {
   const viewedDay = getLocalDay(timezone, at);
   const lineId = line?.id ?? null;
   const board = useDepartureBoard({ stopId: stop.id, mode, lineId, at });
-  const scope = line ? t("common.line", { name: formatLineName(line) }) : t("stopDetail.allLines");
-  const serviceDay = board.span?.serviceDay ?? viewedDay;
+  const { lineSpans, span, emptyReason } = board;
+  const spanLine = lineSpans.length === 1 ? lineSpans[0].line : line;
+  const scope = spanLine ? formatLineTitle(t, spanLine) : t("stopDetail.allLines");
+  const serviceDay = span?.serviceDay ?? viewedDay;
+  // After the schedule's end, "No service" would be a false statement about the lines.
+  const isCovered = emptyReason?.type !== "scheduleEnded";
   return (
     <>
       <DateTimeField chosenAt={chosenAt} onChange={setChosenAt} />
-      {board.lineSpans.length > 0 && (
+      {isCovered && (
         <>
-          <LineFilter
-            lineSpans={board.lineSpans}
-            lineId={lineId}
-            viewedDay={viewedDay}
-            onChange={onChangeLine}
+          {lineSpans.length > 1 && (
+            <LineFilter lineSpans={lineSpans} lineId={lineId} viewedDay={viewedDay} onChange={onChangeLine} />
+          )}
+          {lineSpans.length > 0 && <ServiceSpanCard span={span} viewedDay={viewedDay} scope={scope} />}
+          <ScheduledHeading
+            timetablePath={getStopTimetablePath({ stopId: stop.id, mode, lineId, serviceDay })}
           />
-          <ServiceSpanCard span={board.span} viewedDay={viewedDay} scope={scope} />
         </>
       )}
-      <ScheduledHeading timetablePath={getStopTimetablePath({ stopId: stop.id, mode, lineId, serviceDay })} />
       <DepartureList board={board} nowAt={nowAt} viewedDay={viewedDay} />
-      {board.emptyReason && <NoDepartures reason={board.emptyReason} onChangeTime={setChosenAt} />}
+      {emptyReason && <NoDepartures reason={emptyReason} onChangeTime={setChosenAt} />}
     </>
   );
 }

@@ -12,7 +12,7 @@ import { SearchField } from "../SearchField.js";
 import { WrapRow } from "../WrapRow.js";
 import { StopList } from "./StopList.js";
 
-export function StopBrowser() {
+function StopSearch() {
   const { t } = useLocale();
   const [searchText, setSearchText] = useState("");
   const deferredSearchText = useDeferredValue(searchText);
@@ -30,7 +30,7 @@ export function StopBrowser() {
   }
 
   return (
-    <Screen kind="tab" title={t("stops.title")} action={<ModeSwitch />}>
+    <>
       <ScreenControls>
         <WrapRow gap={SPACING.sm}>
           <SearchField
@@ -53,6 +53,15 @@ export function StopBrowser() {
       ) : (
         <StopList searchText={deferredSearchText} />
       )}
+    </>
+  );
+}
+
+export function StopBrowser() {
+  const { t } = useLocale();
+  return (
+    <Screen kind="tab" title={t("stops.title")} action={<ModeSwitch />}>
+      <StopSearch />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ import { Icon } from "../Icon.js";
 import { Note } from "../Note.js";
 import { Touchable } from "../Touchable.js";
 
-function openMoreTab() {
+export function openMoreTab() {
   if (router.canDismiss()) router.dismissTo("/more");
   else router.navigate("/more");
 }

@@ -6,11 +6,19 @@ import { findNextTimetableDay } from "../../schedule/timetable.js";
 import { Button } from "../Button.js";
 import { EmptyState } from "../EmptyState.js";
 import { ScreenScroll } from "../Screen.js";
+import { ScheduleEndedCard } from "../sync/ScheduleEndedCard.js";
 
 export function EmptyTimetable({ scope, serviceDay, onChangeDay }) {
   const { t } = useLocale();
   const schedule = useSchedule();
   const nextDay = findNextTimetableDay(schedule, scope, serviceDay);
+  if (nextDay === null && serviceDay > schedule.feed.validThroughDay) {
+    return (
+      <ScreenScroll>
+        <ScheduleEndedCard />
+      </ScreenScroll>
+    );
+  }
   const message =
     nextDay === null
       ? t("timetable.noMoreService", { date: formatFullDate(t, schedule.feed.validThroughDay) })

@@ -1,12 +1,13 @@
 /** One hour of a timetable: the hour at the left and the minutes of its departures beside it. */
 import { memo } from "react";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, View } from "react-native";
+import { useFontScale } from "../../hooks/useFontScale.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { formatShortDate, getHourParts } from "../../i18n/timeFormats.js";
 import { joinDetails } from "../../i18n/valueFormats.js";
 import { COLORS, TONES } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
-import { MAX_FONT_SCALE, TABULAR_FIGURES } from "../../theme/typography.js";
+import { TABULAR_FIGURES } from "../../theme/typography.js";
 import { MS_PER_MINUTE } from "../../utils/calendarDays.js";
 import { AppText } from "../AppText.js";
 import { MinuteButton } from "./MinuteButton.js";
@@ -25,7 +26,7 @@ function formatDivider(t, { day, isNewDate, clockChangeMs, departures }) {
 /** `nextAt` is the instant of the departures to highlight, or null. */
 export const HourRow = memo(function HourRow({ hourGroup, nextAt, hasLineBadges }) {
   const { t } = useLocale();
-  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const fontScale = useFontScale();
   const { hourText, period } = getHourParts(t, hourGroup.hour);
   const divider = formatDivider(t, hourGroup);
   return (

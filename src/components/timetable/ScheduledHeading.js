@@ -1,10 +1,11 @@
 /** The heading of a list of next times, with the button that opens the whole day's timetable. */
 import { router } from "expo-router";
+import { memo } from "react";
 import { useLocale } from "../../hooks/useLocale.js";
 import { Button } from "../Button.js";
 import { SectionHeading } from "../SectionHeading.js";
 
-export function ScheduledHeading({ timetablePath }) {
+export const ScheduledHeading = memo(function ScheduledHeading({ timetablePath }) {
   const { t } = useLocale();
   return (
     <SectionHeading
@@ -12,4 +13,4 @@ export function ScheduledHeading({ timetablePath }) {
       action={<Button icon="list" label={t("timetable.title")} onPress={() => router.push(timetablePath)} />}
     />
   );
-}
+});

@@ -1,7 +1,7 @@
 /** The body of both Timetable screens: the date, the filters and the day's departures by hour. */
 import { useState } from "react";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useNow } from "../../hooks/useNow.js";
+import { getMinuteStart, useClockValue, useCurrentDay } from "../../hooks/useNow.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { useTimetable } from "../../hooks/useTimetable.js";
 import { formatServiceDay, formatShortDate } from "../../i18n/timeFormats.js";
@@ -18,14 +18,13 @@ import { HourList } from "./HourList.js";
 export function Timetable({ scope, serviceDay, onChangeDay, children }) {
   const { t } = useLocale();
   const schedule = useSchedule();
-  const nowAt = useNow();
   const [chosenHeadsign, setChosenHeadsign] = useState(null);
   const timetable = useTimetable(scope, { serviceDay, chosenHeadsign });
   const { hours, legend, headsign, hasOneLine } = timetable;
 
   const { timezone } = schedule.feed;
-  const currentDay = getLocalDay(timezone, nowAt);
-  const runningDay = findRunningServiceDay(schedule, scope, nowAt);
+  const currentDay = useCurrentDay();
+  const runningDay = useClockValue((nowAt) => findRunningServiceDay(schedule, scope, getMinuteStart(nowAt)));
   const isRunningDay = serviceDay === runningDay;
   const dayName = isRunningDay
     ? formatServiceDay(t, serviceDay, { localDay: currentDay, currentDay })

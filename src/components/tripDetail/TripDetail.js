@@ -2,8 +2,8 @@
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useNow } from "../../hooks/useNow.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
+import { useTripAlarmSheet } from "../../hooks/useTripAlarmSheet.js";
 import { formatTripName } from "../../i18n/lineFormats.js";
 import { formatServiceDay, formatShortDate } from "../../i18n/timeFormats.js";
 import { joinDetails } from "../../i18n/valueFormats.js";
@@ -12,6 +12,8 @@ import { SPACING } from "../../theme/layout.js";
 import { getLocalDay } from "../../utils/timeZones.js";
 import { AdvisoryNotes } from "../advisories/AdvisoryNotes.js";
 import { AlarmBanner } from "../alarm/AlarmBanner.js";
+import { AlarmBar } from "../alarm/AlarmBar.js";
+import { AlarmSheet } from "../alarm/AlarmSheet.js";
 import { ApproximateNote } from "../ApproximateNote.js";
 import { Button } from "../Button.js";
 import { CardSegment } from "../Card.js";
@@ -21,7 +23,6 @@ import { ScreenList } from "../ScreenList.js";
 import { SectionHeading } from "../SectionHeading.js";
 import { ExpiryNote } from "../sync/ExpiryNote.js";
 import { ContinuationRow } from "./ContinuationRow.js";
-import { TripAlarm } from "./TripAlarm.js";
 import { TripStopRow } from "./TripStopRow.js";
 
 /** A circulator continues as itself all day, so the list grows by this many trips at a time. */
@@ -38,7 +39,6 @@ function formatTripDate(t, serviceDay, localDay) {
 function TripContent({ tripIndex, serviceDay, stopPosition }) {
   const { t } = useLocale();
   const schedule = useSchedule();
-  const nowAt = useNow();
   const startPosition = stopPosition ?? 0;
   const boardingIndex = stopPosition ?? -1;
   const [hiddenStopCount, setHiddenStopCount] = useState(startPosition);
@@ -48,6 +48,7 @@ function TripContent({ tripIndex, serviceDay, stopPosition }) {
     [schedule, tripIndex, serviceDay, maxTripCount],
   );
   const rows = useMemo(() => stopTimes.slice(hiddenStopCount), [stopTimes, hiddenStopCount]);
+  const { canSetAlarm, openSheet, sheetProps } = useTripAlarmSheet(stopTimes, boardingIndex);
   const trip = getTripSummary(schedule, tripIndex, startPosition);
   const { stop, departureAt } = stopTimes[startPosition];
   const viewedDay = getLocalDay(schedule.feed.timezone, departureAt);
@@ -62,7 +63,6 @@ function TripContent({ tripIndex, serviceDay, stopPosition }) {
           isLast={isLastRow && !stopTime.nextTrip}
           boardingIndex={boardingIndex}
           viewedDay={viewedDay}
-          nowAt={nowAt}
         />
         {stopTime.nextTrip && <ContinuationRow trip={stopTime.nextTrip} />}
       </CardSegment>
@@ -96,14 +96,18 @@ function TripContent({ tripIndex, serviceDay, stopPosition }) {
     </View>
   );
   return (
-    <Screen title={formatTripName(t, trip)} subtitle={formatTripDate(t, serviceDay, viewedDay)}>
+    <Screen
+      title={formatTripName(t, trip)}
+      subtitle={formatTripDate(t, serviceDay, viewedDay)}
+      sheet={sheetProps && <AlarmSheet {...sheetProps} />}
+    >
       <ScreenList
         data={rows}
         renderItem={renderRow}
         ListHeaderComponent={header}
         ListFooterComponent={footer}
       />
-      <TripAlarm stopTimes={stopTimes} boardingIndex={boardingIndex} nowAt={nowAt} />
+      {canSetAlarm && <AlarmBar onPress={openSheet} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 /** A stop of a trip, with its time and any restriction on getting on or off. */
 import { router } from "expo-router";
 import { useLocale } from "../../hooks/useLocale.js";
+import { getMinuteStart, useClockValue } from "../../hooks/useNow.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { describeTime, listStopDetails } from "../../i18n/lineFormats.js";
 import { formatCountdown, formatShortWeekday, formatTime } from "../../i18n/timeFormats.js";
@@ -22,7 +23,7 @@ function formatRestriction(t, { hasPickup, hasDropOff }, { isFirst, isLast }) {
 }
 
 /** Shows the departure up to the stop at `boardingIndex`, and the arrival after it. `boardingIndex` may be -1. */
-export function TripStopRow({ stopTime, index, isLast, boardingIndex, viewedDay, nowAt }) {
+export function TripStopRow({ stopTime, index, isLast, boardingIndex, viewedDay }) {
   const { t } = useLocale();
   const { timezone } = useSchedule().feed;
   const { trip, stop, arrivalAt, departureAt, isApproximate, hasPickup } = stopTime;
@@ -30,7 +31,8 @@ export function TripStopRow({ stopTime, index, isLast, boardingIndex, viewedDay,
   const isBoarding = index === boardingIndex;
   const isDimmed = index < boardingIndex;
   const at = index > Math.max(boardingIndex, 0) ? arrivalAt : departureAt;
-  const minuteAt = at - (at % MS_PER_MINUTE);
+  const minuteAt = getMinuteStart(at);
+  const countdown = useClockValue((nowAt) => isBoarding && formatCountdown(t, at, nowAt));
   const day = getLocalDay(timezone, at);
 
   const name = formatName(stop.name);
@@ -41,10 +43,7 @@ export function TripStopRow({ stopTime, index, isLast, boardingIndex, viewedDay,
     hasLayover && t("trip.leaves", { time: formatTime(t, timezone, departureAt) }),
   ];
   const restriction = formatRestriction(t, stopTime, ends);
-  const status = formatList(t, [
-    day !== viewedDay && formatShortWeekday(t, day),
-    isBoarding && formatCountdown(t, at, nowAt),
-  ]);
+  const status = formatList(t, [day !== viewedDay && formatShortWeekday(t, day), countdown]);
   return (
     <StopStripRow
       line={trip.line}

@@ -1,0 +1,12 @@
+/** The factor by which the phone's text size setting enlarges the app's text. */
+import { useWindowDimensions } from "react-native";
+import { MAX_FONT_SCALE } from "../theme/typography.js";
+
+export function useFontScale() {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+}
+
+/** Returns the style of a text column in a wrapping row. Its neighbor wraps below `minWidth` points of unscaled text. */
+export function useTextColumnStyle(minWidth) {
+  return { flexGrow: 1, flexShrink: 1, flexBasis: minWidth * useFontScale() };
+}
