@@ -2,6 +2,7 @@
 import { AlarmSettings } from "../src/components/alarm/AlarmSettings.js";
 import { Screen, ScreenScroll } from "../src/components/Screen.js";
 import { WalkingSpeedSetting } from "../src/components/settings/WalkingSpeedSetting.js";
+import { StoreRecoveryNote } from "../src/components/shell/StoreRecovery.js";
 import { useLocale } from "../src/hooks/useLocale.js";
 
 export default function SettingsScreen() {
@@ -9,6 +10,7 @@ export default function SettingsScreen() {
   return (
     <Screen title={t("settings.title")}>
       <ScreenScroll>
+        <StoreRecoveryNote storeName="settings" />
         <WalkingSpeedSetting />
         <AlarmSettings />
       </ScreenScroll>

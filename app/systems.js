@@ -4,6 +4,7 @@ import { AppText } from "../src/components/AppText.js";
 import { OfflineNote } from "../src/components/Note.js";
 import { Screen, ScreenScroll } from "../src/components/Screen.js";
 import { SectionHeading } from "../src/components/SectionHeading.js";
+import { StoreRecoveryNote } from "../src/components/shell/StoreRecovery.js";
 import { AddSystemCard } from "../src/components/systems/AddSystemCard.js";
 import { SystemCard } from "../src/components/systems/SystemCard.js";
 import { useLocale } from "../src/hooks/useLocale.js";
@@ -28,6 +29,7 @@ export default function SystemsScreen() {
     >
       <ScreenScroll>
         {isFirstRun && <AppText color={COLORS.textSecondary}>{t("systems.introduction")}</AppText>}
+        <StoreRecoveryNote storeName="systems" />
         <OfflineNote message={t("systems.offline")} />
         <SectionHeading title={t("systems.choose")} />
         {systems.map((system) => (

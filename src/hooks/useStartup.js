@@ -7,11 +7,11 @@ import { startApp } from "../services/startup.service.js";
 import { FONT_FILES } from "../theme/fonts.js";
 import { useAppContext } from "./useAppContext.js";
 
-/** Returns `{ isReady, error, retry }`. A font that fails to load does not stop the app. */
+/** Returns whether start-up has ended. A font that fails to load does not stop the app. */
 export function useStartup() {
   const context = useAppContext();
   const [hasFonts, fontError] = useFonts(FONT_FILES);
-  const { isPending, error, refetch } = useQuery({
+  const { isPending } = useQuery({
     queryKey: ["startup"],
     queryFn: () => startApp(context).then(() => true),
     staleTime: "static",
@@ -22,5 +22,5 @@ export function useStartup() {
     if (isSettled) SplashScreen.hide();
   }, [isSettled]);
 
-  return { isReady: isSettled && !error, error, retry: refetch };
+  return isSettled;
 }

@@ -14,7 +14,10 @@ export function useStoreUpdate(storeName) {
         await store.update(getChanges);
         return true;
       } catch {
-        Toast.show({ type: "error", text1: t("common.saveFailed") });
+        Toast.show({
+          type: "error",
+          text1: t(store.isLoaded() ? "common.saveFailed" : "errors.STORE_UNREADABLE"),
+        });
         return false;
       }
     },

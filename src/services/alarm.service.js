@@ -35,6 +35,8 @@ function scheduleAlarmNotification({ adapters }, { notificationId, notificationT
 }
 
 async function cancelUnreferencedNotifications(context) {
+  // The notification of an unreadable alarm must still be delivered.
+  if (!context.stores.alarm.isLoaded()) return;
   const { notifications } = context.adapters;
   const referencedIds = [findScheduledAlarm(context)?.notificationId, TEST_NOTIFICATION_ID];
   for (const id of await notifications.listScheduledIds()) {
@@ -65,6 +67,7 @@ export async function setAlarm(context, { channelName, ...alarmFields }) {
   const fireAt = getFireTime(alarmFields.arrivalAt, alarmFields.leadMin);
   const alarm = { ...alarmFields, id, fireAt, notificationId: id, state: "scheduled" };
   assertFutureFireTime(context, fireAt);
+  context.stores.alarm.assertLoaded();
   const { isSilent } = await requestAlarmPermissions(context, channelName);
   await runAlarmTask(context, async () => {
     assertFutureFireTime(context, fireAt);

@@ -45,7 +45,7 @@ async function downloadMapFromUrl(context, url, { systemId, asset, signal, onPro
     await context.stores.maps.update(({ maps }) => ({ maps: [...maps, map] }));
     return map;
   } catch (error) {
-    await discardPath(context, directory);
+    if (context.stores.maps.isAuthoritative()) await discardPath(context, directory);
     throw toStorageError(error);
   }
 }

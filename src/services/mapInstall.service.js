@@ -14,6 +14,7 @@ const DOWNLOAD_PERCENT = 40;
 const getInstallQueue = memoizeByObject(createTaskQueue);
 
 async function runInstall(context, { systemId, asset, signal, onProgress, onChannelChange }) {
+  context.stores.maps.assertLoaded();
   const keptMap = findAssetMap(context.stores.maps.getState(), systemId, asset.id);
   if (keptMap?.pages) return;
   const map =

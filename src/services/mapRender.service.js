@@ -92,7 +92,7 @@ export async function renderMap(context, map, { channel, signal, onProgress }) {
       maps: maps.map((other) => (other.id === map.id ? renderedMap : other)),
     }));
   } catch (error) {
-    await discardPath(context, tileDirectory);
+    if (context.stores.maps.isAuthoritative()) await discardPath(context, tileDirectory);
     throw toStorageError(error);
   }
 }

@@ -35,6 +35,18 @@ export function readScheduleFile(context, path) {
   return readDatabase(context, path, readSchedule);
 }
 
+/** Returns null only after two failures, because one transient error must not get a good file replaced. */
+export function readWithRetry(readFile) {
+  return readFile()
+    .catch(readFile)
+    .catch(() => null);
+}
+
+/** Returns the schedule of `record`, or null when its file is missing or corrupt. */
+export function readRecordedSchedule(context, record) {
+  return readWithRetry(() => readScheduleFile(context, getSchedulePath(record.fileName)));
+}
+
 /** Returns a Map from each of `shapeIndexes` to its `[lat, lon]` points. */
 export function readScheduleShapes(context, path, shapeIndexes) {
   return readDatabase(context, path, (connection) => readShapes(connection, shapeIndexes));

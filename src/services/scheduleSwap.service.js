@@ -1,6 +1,5 @@
 /** Makes an imported feed a system's current or pending schedule, and activates a pending one on its day. */
 import polyline from "@mapbox/polyline";
-import { v4 as createUuid } from "uuid";
 import { SCHEDULE_DIRECTORY } from "../config/directories.js";
 import { carryOverServiceDays } from "../schedule/carryOver.js";
 import { getActivationDay } from "../schedule/feedValidity.js";
@@ -11,12 +10,14 @@ import { getInstant, getLocalDay } from "../utils/timeZones.js";
 import {
   deleteScheduleFile,
   getSchedulePath,
+  readRecordedSchedule,
   readScheduleFile,
   readScheduleShapes,
+  readWithRetry,
   writeScheduleFile,
 } from "./scheduleFile.service.js";
-
-const MAX_RECORDED_AGENCY_COUNT = 50;
+import { createScheduleFileName, describeFeed } from "./scheduleRecords.js";
+import { rebuildSystemRecords } from "./systemRecovery.service.js";
 
 /** Saves `getChanges(state)` in one storage write, and only then deletes the files that no record names any more. */
 export async function commitSystems(context, getChanges) {
@@ -30,18 +31,6 @@ export async function commitSystems(context, getChanges) {
   for (const fileName of oldFileNames) {
     if (!fileNames.includes(fileName)) await deleteScheduleFile(context, getSchedulePath(fileName));
   }
-}
-
-/** Returns null only after two failures, because one transient error must not get a good file replaced. */
-function readWithRetry(readFile) {
-  return readFile()
-    .catch(readFile)
-    .catch(() => null);
-}
-
-/** Returns the schedule of `record`, or null when its file is missing or corrupt. */
-export function readRecordedSchedule(context, record) {
-  return readWithRetry(() => readScheduleFile(context, getSchedulePath(record.fileName)));
 }
 
 /** Returns the fields of an installed system after a check that gave a result. */
@@ -83,19 +72,6 @@ async function writeValidatedFile(context, path, feed) {
   return fileSystem.getFileSize(path);
 }
 
-function describeFeed({ version, contentHash, timezone, agencies, warnings, ...days }) {
-  return {
-    feedVersion: version,
-    contentHash,
-    timezone,
-    firstServiceDay: days.firstServiceDay,
-    lastServiceDay: days.lastServiceDay,
-    validThroughDay: days.validThroughDay,
-    agencyNames: agencies.slice(0, MAX_RECORDED_AGENCY_COUNT).map((agency) => agency.name),
-    warnings: warnings.map(({ code, count }) => ({ code, count })),
-  };
-}
-
 async function swapSchedule(context, { systemId, feed, validators, signal, getOtherChanges }) {
   const oldRecord = findInstalledSystem(context.stores.systems.getState(), systemId)?.current;
   const oldSchedule = oldRecord && (await readRecordedSchedule(context, oldRecord));
@@ -106,7 +82,7 @@ async function swapSchedule(context, { systemId, feed, validators, signal, getOt
   const storedFeed = oldSchedule
     ? await addRunningServiceDays(context, feed, { oldRecord, oldSchedule, activationDay })
     : feed;
-  const fileName = `${createUuid()}.db`;
+  const fileName = createScheduleFileName({ systemId, activationDay, installedAt });
   try {
     const byteCount = await writeValidatedFile(context, getSchedulePath(fileName), storedFeed);
     const record = { ...describeFeed(feed.schedule.feed), fileName, byteCount, installedAt, activationDay };
@@ -121,7 +97,8 @@ async function swapSchedule(context, { systemId, feed, validators, signal, getOt
       ...getOtherChanges?.(state, record),
     }));
   } catch (error) {
-    await deleteScheduleFile(context, getSchedulePath(fileName));
+    if (context.stores.systems.isAuthoritative())
+      await deleteScheduleFile(context, getSchedulePath(fileName));
     throw error;
   }
   return isPending ? "pending" : "updated";
@@ -144,7 +121,9 @@ async function promotePendingRecords(context) {
 
 /** Makes each pending schedule whose day has come the current one. It needs no connection. */
 export function activatePendingSchedules(context) {
-  return context.swapQueue.runTask(() => promotePendingRecords(context));
+  return context.swapQueue.runTask(() =>
+    context.stores.systems.isLoaded() ? promotePendingRecords(context) : rebuildSystemRecords(context),
+  );
 }
 
 /**

@@ -7,7 +7,8 @@ import { AppError } from "../utils/AppError.js";
 import { MS_PER_DAY } from "../utils/calendarDays.js";
 import { runWithFeedArchive } from "./feedArchive.service.js";
 import { compareValidators, fetchValidators } from "./feedValidators.service.js";
-import { createCheckFields, readRecordedSchedule, storeFeed } from "./scheduleSwap.service.js";
+import { readRecordedSchedule } from "./scheduleFile.service.js";
+import { createCheckFields, storeFeed } from "./scheduleSwap.service.js";
 import { runSystemOperation } from "./systemOperations.js";
 
 function getInstalledSystem(context, systemId) {

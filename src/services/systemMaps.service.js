@@ -41,6 +41,7 @@ export function deleteSystemMaps(context, systemId) {
  * file, as after a restore from a backup, which excludes maps. It must run before any download starts.
  */
 export async function deleteUnreferencedMaps(context) {
+  if (!context.stores.maps.isAuthoritative()) return;
   const { maps } = context.stores.maps.getState();
   await deleteUnreferencedFiles(
     context,

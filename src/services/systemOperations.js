@@ -31,6 +31,7 @@ export async function runSystemOperation(context, systemId, { signal, onProgress
   const abortOperation = () => controller.abort();
   const reportPercent = createPercentReporter(onProgress);
   throwIfCancelled(signal);
+  context.stores.systems.assertLoaded();
   signal?.addEventListener("abort", abortOperation);
   controllers.add(controller);
   try {

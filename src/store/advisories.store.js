@@ -46,6 +46,7 @@ export const ADVISORIES_STORE = {
   version: 1,
   schema: v.object({ snapshots: v.array(SNAPSHOT_SCHEMA) }),
   defaults: { snapshots: [] },
+  isCache: true,
 };
 
 export function findSnapshot(state, systemId, format) {

@@ -9,7 +9,7 @@ import { RECENT_STOPS_STORE } from "./recentStops.store.js";
 import { SETTINGS_STORE } from "./settings.store.js";
 import { SYSTEMS_STORE } from "./systems.store.js";
 
-const STORE_DEFINITIONS = [
+export const STORE_DEFINITIONS = [
   ADVISORIES_STORE,
   ALARM_STORE,
   FAVORITES_STORE,
@@ -19,6 +19,8 @@ const STORE_DEFINITIONS = [
   SETTINGS_STORE,
   SYSTEMS_STORE,
 ];
+
+export const RIDER_STORE_NAMES = STORE_DEFINITIONS.filter(({ isCache }) => !isCache).map(({ name }) => name);
 
 /** Returns the stores by name. */
 export function createStores(storage) {

@@ -21,6 +21,7 @@ export const PLANNER_STORE = {
     ),
   }),
   defaults: { usesBothModes: false, recentSearches: [] },
+  allowsUnsavedChanges: true,
 };
 
 function isSameReference(left, right) {

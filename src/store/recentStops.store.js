@@ -12,6 +12,7 @@ export const RECENT_STOPS_STORE = {
     entries: v.array(v.object({ systemId: v.string(), mode: v.picklist(MODES), stopId: v.string() })),
   }),
   defaults: { entries: [] },
+  allowsUnsavedChanges: true,
 };
 
 /** Returns the changes that make `entry` the newest of its system and mode. */

@@ -13,4 +13,6 @@ export const SETTINGS_STORE = {
     language: v.nullable(v.string()),
   }),
   defaults: { mode: "bus", walkingSpeedMps: DEFAULT_WALKING_SPEED_MPS, language: null },
+  // A full disk must not prevent a switch of mode.
+  allowsUnsavedChanges: true,
 };

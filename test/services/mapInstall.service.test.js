@@ -2,7 +2,7 @@
 import { createAppContext } from "../../src/services/appContext.js";
 import { installMap } from "../../src/services/mapInstall.service.js";
 import { deleteSystemMaps, deleteUnreferencedMaps } from "../../src/services/systemMaps.service.js";
-import { createFakeRendererPage } from "../support/fakeRendererPage.js";
+import { createPageConnector } from "../support/fakeRendererPage.js";
 import { MAP_INDEX_PATH, MAP_PATH, PDF_BYTES, serveSystemMap } from "../support/systemMaps.js";
 import { createTestAdapters, listFilePaths } from "../support/testAdapters.js";
 
@@ -25,16 +25,8 @@ async function createFixture(routes) {
 }
 
 function runInstall({ context, asset }, { systemId = "honolulu", signal, ...methods } = {}) {
-  function connectPage(channel) {
-    if (!channel) return;
-    const page = createFakeRendererPage(channel.handleMessage, {
-      openDocument: () => [SMALL_PAGE, SMALL_PAGE],
-      ...methods,
-    });
-    channel.attachView(page);
-    page.loadPage();
-  }
-  return installMap(context, { systemId, asset, signal, onChannelChange: connectPage });
+  const onChannelChange = createPageConnector({ openDocument: () => [SMALL_PAGE, SMALL_PAGE], ...methods });
+  return installMap(context, { systemId, asset, signal, onChannelChange });
 }
 
 async function readState({ stores, adapters }) {

@@ -25,3 +25,13 @@ export function createFakeRendererPage(onMessage, methods = {}) {
     },
   };
 }
+
+/** Returns the `onChannelChange` of `installMap`, which connects a fake page with `methods` to each channel. */
+export function createPageConnector(methods) {
+  return (channel) => {
+    if (!channel) return;
+    const page = createFakeRendererPage(channel.handleMessage, methods);
+    channel.attachView(page);
+    page.loadPage();
+  };
+}
