@@ -8,16 +8,13 @@ import { MS_PER_DAY, MS_PER_MINUTE } from "../../src/utils/calendarDays.js";
 import { buildFeedZip, parseLocalTime } from "../support/feedBuilder.js";
 import { renderApp } from "../support/renderApp.js";
 import { advanceClock, pressButton, setForeground, setOnline } from "../support/screenActions.js";
+import { findDeparture } from "../support/stopScreen.js";
 import { createFeedRoute, describeFeed, listFeedRequestMethods } from "../support/syncFixtures.js";
 import { createStalledRoute } from "../support/testServer.js";
 import { FEED_PATH } from "../support/testSystem.js";
 
 const feed = describeFeed(["08:00"]);
 const NEW_FEED = describeFeed(["09:00"], { version: "v2" });
-
-function findDeparture(time) {
-  return screen.findByLabelText(new RegExp(`^Line 2 to Waikiki.*${time}`));
-}
 
 test("shows the version, the dates and the last check", async () => {
   await renderApp({ url: "/more", feed });

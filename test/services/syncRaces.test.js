@@ -117,3 +117,27 @@ test.each([
   expect(await listDepartureTimes(restartedContext)).toEqual([expectedTime]);
   expect(await listFilePaths(adapters.fileSystem)).toEqual([getCurrentPath(restartedContext)]);
 });
+
+test("an import that spends an hour in the background completes", async () => {
+  const { context, adapters, system } = await prepareUpdate();
+  const { openFile } = adapters.fileSystem;
+  // The first call reads the content hash, and the second starts the import.
+  jest
+    .spyOn(adapters.fileSystem, "openFile")
+    .mockImplementationOnce(openFile)
+    .mockImplementationOnce(async (path) => {
+      const file = await openFile(path);
+      const { readBytes } = file;
+      jest.spyOn(file, "readBytes").mockImplementationOnce((offset, length) => {
+        adapters.appState.setForeground(false);
+        adapters.clock.advanceBy(3_600_000);
+        adapters.appState.setForeground(true);
+        return readBytes(offset, length);
+      });
+      return file;
+    });
+
+  expect(await syncSystem(context, system)).toBe("updated");
+  expect(adapters.clock.getNow()).toBe(Date.parse("2027-01-11T08:00:00-10:00"));
+  expect(await listDepartureTimes(context)).toEqual(["01-11 09:00"]);
+});

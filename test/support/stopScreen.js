@@ -26,3 +26,7 @@ export async function renderStop(options) {
 export function getDepartureLabels() {
   return getLabels(/^Line \S+ to /);
 }
+
+export function findDeparture(time) {
+  return screen.findByLabelText(new RegExp(`^Line 2 to Waikiki.*${time}`));
+}

@@ -38,6 +38,7 @@ export function AlarmErrorNote({ error }) {
   const { linking } = useAdapters();
   // FireTimeSummary shows this state, and clears it when the lead time changes.
   if (error.code === "ALARM_TOO_LATE") return null;
+  if (error.code === "STORE_UNREADABLE") return <Note tone="error" message={t("errors.STORE_UNREADABLE")} />;
   if (error.code !== "NOTIFICATIONS_DENIED") return <Note tone="error" message={t("alarm.setFailed")} />;
   return (
     <Note tone="error" icon="notifications-off-outline" message={t("alarm.denied")}>

@@ -5,6 +5,7 @@ import { useActiveSystem } from "../../hooks/useSystems.js";
 import { COLORS } from "../../theme/colors.js";
 import { ModeSwitch } from "../ModeSwitch.js";
 import { Screen, ScreenControls } from "../Screen.js";
+import { StoreRecoveryNote } from "../shell/StoreRecovery.js";
 import { NetworkMap } from "./NetworkMap.js";
 import { SystemMapRow } from "./SystemMapRow.js";
 
@@ -15,6 +16,7 @@ export function MapTab() {
     <Screen kind="tab" title={t("maps.title")} subtitle={system.name}>
       <ScreenControls>
         <ModeSwitch />
+        <StoreRecoveryNote storeName="maps" />
       </ScreenControls>
       <NetworkMap />
       {system.mapAssets.length > 0 && (

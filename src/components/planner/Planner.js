@@ -4,6 +4,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { usePlannerForm } from "../../hooks/usePlannerForm.js";
 import { AlarmBanner } from "../alarm/AlarmBanner.js";
 import { Screen, ScreenScroll } from "../Screen.js";
+import { StoreRecoveryNote } from "../shell/StoreRecovery.js";
 import { ExpiryNote } from "../sync/ExpiryNote.js";
 import { EndpointFields } from "./EndpointFields.js";
 import { PlannerModeSwitch } from "./PlannerModeSwitch.js";
@@ -32,6 +33,7 @@ export function Planner() {
       <ScreenScroll ref={scrollRef}>
         <ExpiryNote />
         <AlarmBanner />
+        <StoreRecoveryNote storeName="alarm" />
         <StartedItineraryLink />
         <EndpointFields
           from={from}
@@ -41,6 +43,7 @@ export function Planner() {
         />
         <TimingFields time={form.time} onChange={form.setTime} />
         {from && to && <PlannerSearch form={form} />}
+        <StoreRecoveryNote storeName="planner" />
         <RecentSearches from={from} to={to} onSelect={repeatSearch} />
       </ScreenScroll>
     </Screen>

@@ -8,6 +8,7 @@ import { Button } from "../Button.js";
 import { ModeSwitch } from "../ModeSwitch.js";
 import { NearestPanel } from "../nearest/NearestPanel.js";
 import { Screen, ScreenControls } from "../Screen.js";
+import { StoreRecoveryNote } from "../shell/StoreRecovery.js";
 import { SearchField } from "../SearchField.js";
 import { WrapRow } from "../WrapRow.js";
 import { StopList } from "./StopList.js";
@@ -47,6 +48,7 @@ function StopSearch() {
             style={styles.button}
           />
         </WrapRow>
+        {!request && searchText === "" && <StoreRecoveryNote storeName="recentStops" />}
       </ScreenControls>
       {request ? (
         <NearestPanel request={request} onRefresh={startRequest} onClose={clearRequest} />
