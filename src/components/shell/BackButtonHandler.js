@@ -2,19 +2,21 @@
 import { router, useSegments } from "expo-router";
 import { useEffect } from "react";
 import { BackHandler } from "react-native";
+import { useAdapters } from "../../hooks/useAppContext.js";
 import { useActiveInstalledSystem } from "../../hooks/useSystems.js";
 
 export function BackButtonHandler() {
+  const { platform } = useAdapters().application;
   const isTab = useSegments()[0] === "(tabs)";
   const hasSystem = useActiveInstalledSystem() !== null;
   useEffect(() => {
-    if (isTab || !hasSystem) return undefined;
+    if (platform !== "android" || isTab || !hasSystem) return undefined;
     const subscription = BackHandler.addEventListener("hardwareBackPress", () => {
       if (router.canGoBack()) return false;
       router.replace("/stops");
       return true;
     });
     return () => subscription.remove();
-  }, [isTab, hasSystem]);
+  }, [platform, isTab, hasSystem]);
   return null;
 }
