@@ -2,6 +2,7 @@
 import { reconcileAlarm } from "../../src/services/alarm.service.js";
 import { installFromUrl, installSystem } from "../../src/services/install.service.js";
 import { activatePendingSchedules } from "../../src/services/scheduleSwap.service.js";
+import { resetStore } from "../../src/services/storeRecovery.service.js";
 import { syncSystem } from "../../src/services/sync.service.js";
 import { removeSystem } from "../../src/services/systemRemoval.service.js";
 import { collectDeliveryTimes, setAlarmForArrival, startAlarmContext } from "../support/alarmContext.js";
@@ -36,12 +37,15 @@ test("a rebuilt pending schedule takes over on its day and not before", async ()
   expect(await listDepartureTimes(context)).toEqual(["01-15 09:00"]);
 });
 
-test("a reset saves the rebuilt records of catalog and added systems", async () => {
+test("a reset saves the records of catalog and added systems, also if start-up could not rebuild them", async () => {
   const app = await installRoute(FEED_ROUTE);
   app.server.setRoute("/other.zip", createFeedRoute(describeFeed(["10:00"])));
   app.adapters.clock.advanceBy(1000);
   await installFromUrl(app.context, app.server.getUrl("/other.zip"));
-  await (await restartWithUnreadableStore(app, "systems")).stores.systems.reset();
+  jest.spyOn(app.adapters.fileSystem, "listNames").mockRejectedValue(new Error("I/O error"));
+  const faultyContext = await restartWithUnreadableStore(app, "systems");
+  app.adapters.fileSystem.listNames.mockRestore();
+  await resetStore(faultyContext, "systems");
 
   const context = await startContext(app.adapters);
 
@@ -83,4 +87,13 @@ test("an alarm whose record is unreadable still rings", async () => {
   await expect(setAlarmForArrival(context, "07:40")).rejects.toMatchObject({ code: "STORE_UNREADABLE" });
 
   expect(collectDeliveryTimes(context)).toEqual([parseLocalTime("07:15")]);
+});
+
+test("a reset of the alarm store cancels the notification", async () => {
+  const context = await startAlarmContext();
+  await setAlarmForArrival(context, "07:20");
+
+  await resetStore(await restartWithUnreadableStore(context, "alarm"), "alarm");
+
+  expect(collectDeliveryTimes(context)).toEqual([]);
 });

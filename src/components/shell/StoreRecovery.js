@@ -63,10 +63,11 @@ function useRecoveryText(storeName) {
 
 /** For a screen that also works without the store. */
 export function StoreRecoveryNote({ storeName }) {
+  const { t } = useLocale();
   const text = useRecoveryText(storeName);
   if (!text) return null;
   return (
-    <Note tone="warning" message={`${text.title}\n${text.message}`}>
+    <Note tone="warning" message={t("shell.stores.note", text)}>
       <RecoveryButtons storeName={storeName} retryVariant="outlined" />
     </Note>
   );
