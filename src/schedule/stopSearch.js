@@ -4,16 +4,34 @@ import { compareText } from "../utils/textOrder.js";
 import { getListedStopMask } from "./listings.js";
 import { createSearchKey, foldWords, hasAllTerms, hasTermsInOrder, parseSearchTerms } from "./textSearch.js";
 
-/** `{ stop, words }` for each root stop, in alphabetical order. */
-const getSortedNames = memoizeByObject(({ stops }) =>
-  stops
+function foldToken(token) {
+  const words = foldWords(token);
+  const sortKey = words.length > 0 ? `${words.join(" ")} ` : "";
+  return { sortKey, nameKey: createSearchKey(words), wordCount: words.length };
+}
+
+/** Stop names share most of their space-separated tokens, and `foldedTokens` holds those that are already folded. */
+function foldStopName(stop, foldedTokens) {
+  let sortKey = "";
+  let nameKey = "";
+  let wordCount = 0;
+  for (const token of stop.name.split(" ")) {
+    const foldedToken = getOrCreate(foldedTokens, token, foldToken);
+    sortKey += foldedToken.sortKey;
+    nameKey += foldedToken.nameKey;
+    wordCount += foldedToken.wordCount;
+  }
+  return { stop, sortKey, nameKey, wordCount };
+}
+
+/** The result of `foldStopName` for each root stop, in alphabetical order. */
+const getSortedNames = memoizeByObject(({ stops }) => {
+  const foldedTokens = new Map();
+  return stops
     .filter((stop) => stop.rootIndex === stop.index)
-    .map((stop) => {
-      const words = foldWords(stop.name);
-      return { stop, words, sortKey: words.join(" ") };
-    })
-    .sort((left, right) => compareText(left.sortKey, right.sortKey) || left.stop.index - right.stop.index),
-);
+    .map((stop) => foldStopName(stop, foldedTokens))
+    .sort((left, right) => compareText(left.sortKey, right.sortKey) || left.stop.index - right.stop.index);
+});
 
 /** The sign at a platform shows the child's code, so a root stop is found by its children's codes too. */
 function collectCodeKeys(stops) {
@@ -28,11 +46,10 @@ function collectCodeKeys(stops) {
 const getSearchEntries = memoizeByObject((schedule) => {
   const codeKeysByRootIndex = collectCodeKeys(schedule.stops);
   const entriesByWordCount = [];
-  for (const { stop, words } of getSortedNames(schedule)) {
-    const nameKey = createSearchKey(words);
+  for (const { stop, nameKey, wordCount } of getSortedNames(schedule)) {
     const codeKeys = codeKeysByRootIndex.get(stop.index) ?? [];
-    entriesByWordCount[words.length] ??= [];
-    entriesByWordCount[words.length].push({ stop, nameKey, codeKeys, fullKey: nameKey + codeKeys.join("") });
+    entriesByWordCount[wordCount] ??= [];
+    entriesByWordCount[wordCount].push({ stop, nameKey, codeKeys, fullKey: nameKey + codeKeys.join("") });
   }
   return entriesByWordCount.flat();
 });
