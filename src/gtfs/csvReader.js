@@ -5,13 +5,18 @@ import { IMPORT_LIMITS } from "../config/importLimits.js";
 import { createImportError, createLimitError } from "./importErrors.js";
 
 const LINE_FEED = 0x0a;
+// The first wins a tie, so a tab that pads another delimiter is not taken for one.
+const DELIMITERS = [",", ";", "\t"];
+const COLUMN_NAME_PATTERN = /^[\s"]*\w+[\s"]*$/;
 
-/** Returns the first delimiter after a column name, or undefined when `text` has only empty rows. */
+/** Returns the delimiter that gives the header the most GTFS-style names, or undefined when all rows are empty. */
 function detectDelimiter(text) {
   const header = /[^\s,;"].*/.exec(text)?.[0];
   if (header === undefined) return undefined;
-  // A tab is the delimiter only when it cannot be padding around another one.
-  return /[,;]/.exec(header)?.[0] ?? (header.includes("\t") ? "\t" : ",");
+  const nameCounts = DELIMITERS.map(
+    (delimiter) => header.split(delimiter).filter((cell) => COLUMN_NAME_PATTERN.test(cell)).length,
+  );
+  return DELIMITERS[nameCounts.indexOf(Math.max(...nameCounts))];
 }
 
 /** papaparse opens a quoted cell only at its first character, so this removes the padding before a quote. */
@@ -25,9 +30,10 @@ function trimQuotedCells(text, delimiter) {
 function parseText(text, delimiter) {
   const hasQuotes = text.includes('"');
   const results = [];
-  Papa.parse(hasQuotes ? trimQuotedCells(text, delimiter) : text, {
+  // A quoted cell may hold a line break, which must not depend on the file's line endings.
+  Papa.parse(hasQuotes ? trimQuotedCells(text.replaceAll("\r\n", "\n"), delimiter) : text, {
     delimiter,
-    // With a guessed newline, papaparse merges rows that have mixed line endings. A CR stays in the last cell.
+    // With a guessed newline, papaparse merges rows that have mixed line endings. A CR may stay in the last cell.
     newline: "\n",
     fastMode: !hasQuotes,
     // V8 allocates the parser in the old generation and promotes whatever it still references. Taking the rows

@@ -32,6 +32,7 @@ export function readFrequencies(context, tripsById) {
     const startSec = parseServiceTime(record.start_time);
     const endSec = parseServiceTime(record.end_time);
     const headwaySec = Number(record.headway_secs);
+    if (trip?.frequencies?.has(startSec)) return;
     if (!trip) {
       addWarning("UNKNOWN_TRIP", fileName, record.trip_id);
     } else if (headwaySec <= 0) {
@@ -40,7 +41,7 @@ export function readFrequencies(context, tripsById) {
       addWarning("INVALID_ROW", fileName, FREQUENCY_TABLE.requiredColumns.map((name) => record[name]).join());
       // Skipping only the row would publish the template's own times as a departure.
       trip.hasMalformedRow = true;
-    } else if (trip.service && !trip.frequencies?.has(startSec)) {
+    } else if (trip.service) {
       if (endSec <= startSec) addWarning("INVALID_FREQUENCY", fileName, trip.id);
       const flags = parseNumber(record.exact_times) === 1 ? 0 : TRIP_FLAGS.headwayBased;
       const frequency = { startSec, endSec, headwaySec, flags };

@@ -19,6 +19,7 @@ function rewriteRows(formatRow, { quotes = false } = {}) {
 test.each([
   ["a byte order mark before a quote", (text) => `\uFEFF${text.replace(/\w+/, '"$&"')}`],
   ["CRLF", rewriteRows((cells) => `${cells}\r\n`)],
+  ["CRLF inside quoted cells too", (text) => text.replaceAll("\n", "\r\n")],
   ["mixed LF and CRLF", rewriteRows((cells, index) => `${cells}${index % 2 ? "\n" : "\r\n"}`)],
   ["quoted cells and CRLF", rewriteRows((cells) => `${cells}\r\n`, { quotes: true })],
   ["no final line ending", (text) => text.trimEnd()],
@@ -27,6 +28,10 @@ test.each([
   ["spaces around quoted cells", rewriteRows((cells) => ` ${cells.join(" , ")} \n`, { quotes: true })],
   ["semicolons", rewriteRows((cells) => `${cells.join(";")}\n`)],
   ["tabs", rewriteRows((cells) => `${cells.join("\t")}\n`)],
+  ["tabs around commas", rewriteRows((cells) => `${cells.join("\t,\t")}\n`)],
+  ["semicolons and a comma in a column name", rewriteRows((cells) => `note, old;${cells.join(";")}\n`)],
+  ["tabs and a comma in a column name", rewriteRows((cells) => `${cells.join("\t")}\tnote, old\n`)],
+  ["commas and a semicolon in a column name", rewriteRows((cells) => `"note; old",${cells}\n`)],
   ["reversed columns", rewriteRows((cells) => `${cells.reverse()}\r\n`)],
   ["upper-case headers", (text) => text.replace(/.*/, (header) => header.toUpperCase())],
   ["short rows", (text) => text.replace(/,+$/gm, "")],

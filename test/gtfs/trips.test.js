@@ -30,14 +30,14 @@ describe("frequencies", () => {
     expect([...schedule.trips.flags]).toEqual([1, 1, 0]);
   });
 
-  test("keeps the first of two rows with one trip and start_time", async () => {
-    const schedule = await buildSchedule({
-      trips,
-      frequencies: [frequency, { ...frequency, headwaySec: 60 }],
-    });
+  test.each([{ headwaySec: 60 }, { headwaySec: "often" }, { endTime: "7 AM" }])(
+    "keeps the first of two rows with one trip and start_time when the second has %j",
+    async (changes) => {
+      const schedule = await buildSchedule({ trips, frequencies: [frequency, { ...frequency, ...changes }] });
 
-    expect(Array.from(schedule.trips.startSecs, formatServiceTime)).toEqual(["06:00:00", "06:30:00"]);
-  });
+      expect(Array.from(schedule.trips.startSecs, formatServiceTime)).toEqual(["06:00:00", "06:30:00"]);
+    },
+  );
 
   test.each([0, -600])("skips and reports a row whose headway is %i", async (headwaySec) => {
     const schedule = await buildSchedule({ trips, frequencies: [{ ...frequency, headwaySec }, frequency] });
