@@ -3,6 +3,7 @@
 // A prime small enough that its product with a 32-bit hash is an exact double.
 const HASH_MULTIPLIER = 1_000_003;
 const COLUMN_MULTIPLIER = 16_381;
+const MIN_BUFFER_LENGTH = 16_384;
 
 function hashColumns(firstColumn, secondColumn, length) {
   let hash = length;
@@ -20,13 +21,25 @@ function hasEqualColumns(values, firstColumn, secondColumn, length) {
   return true;
 }
 
-function concatenateColumns(firstColumn, secondColumn, length) {
-  const values = new Int32Array(2 * length);
+/** Returns `allocateArray(length)`. Its arrays share buffers, since a buffer's overhead exceeds a typical entry. */
+function createArrayAllocator() {
+  let buffer = new Int32Array(0);
+  let freeOffset = 0;
+  return function allocateArray(length) {
+    if (freeOffset + length > buffer.length) {
+      buffer = new Int32Array(Math.max(length, MIN_BUFFER_LENGTH));
+      freeOffset = 0;
+    }
+    freeOffset += length;
+    return buffer.subarray(freeOffset - length, freeOffset);
+  };
+}
+
+function copyColumns(values, firstColumn, secondColumn, length) {
   for (let index = 0; index < length; index++) {
     values[index] = firstColumn[index];
     values[length + index] = secondColumn[index];
   }
-  return values;
 }
 
 /**
@@ -36,6 +49,7 @@ function concatenateColumns(firstColumn, secondColumn, length) {
  */
 export function createColumnPool(createEntry) {
   const buckets = new Map();
+  const allocateArray = createArrayAllocator();
   let lastNode = null;
 
   function internNode(firstColumn, secondColumn, length) {
@@ -44,7 +58,8 @@ export function createColumnPool(createEntry) {
     for (let node = firstNode; node; node = node.nextNode) {
       if (hasEqualColumns(node.values, firstColumn, secondColumn, length)) return node;
     }
-    const values = concatenateColumns(firstColumn, secondColumn, length);
+    const values = allocateArray(2 * length);
+    copyColumns(values, firstColumn, secondColumn, length);
     const node = { values, entry: createEntry(values), nextNode: firstNode };
     buckets.set(hash, node);
     return node;

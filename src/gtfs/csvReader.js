@@ -36,10 +36,10 @@ function parseText(text, delimiter) {
     // With a guessed newline, papaparse merges rows that have mixed line endings. A CR may stay in the last cell.
     newline: "\n",
     fastMode: !hasQuotes,
-    // V8 allocates the parser in the old generation and promotes whatever it still references. Taking the rows
-    // and aborting, which drops the text, keeps both short-lived.
+    // V8 allocates the parser in the old generation and promotes whatever it still references. Aborting
+    // drops the text, and readBatch empties the rows.
     chunk({ data, errors }, parser) {
-      results.push({ rows: data.splice(0), errors });
+      results.push({ rows: data, errors });
       parser.abort();
     },
   });
@@ -64,6 +64,7 @@ function findOpenRowStart(bytes, end, cells) {
  * Returns `readBatch()`, which reads up to `chunkBytes` with `readChunk` and returns
  * `{ rows, firstRowNumber, isLast, error }`. Cells are not trimmed, and empty rows are included. `error` describes
  * a malformed row that follows `rows`. The caller throws it after those, so that the first fault is reported.
+ * `rows` is valid until the next call.
  */
 export function createCsvReader(readChunk, { fileName, chunkBytes }) {
   const { maxRowBytes } = IMPORT_LIMITS;
@@ -72,6 +73,7 @@ export function createCsvReader(readChunk, { fileName, chunkBytes }) {
   let bufferedBytes = 0;
   let nextRowNumber = 1;
   let delimiter;
+  let previousRows = [];
 
   function parseCompleteRows(isLast) {
     const end = isLast ? bufferedBytes : findLineStart(buffer, bufferedBytes);
@@ -96,6 +98,7 @@ export function createCsvReader(readChunk, { fileName, chunkBytes }) {
   }
 
   return function readBatch() {
+    previousRows.length = 0;
     const { byteCount, isLast } = readChunk(buffer.subarray(bufferedBytes, bufferedBytes + chunkBytes));
     bufferedBytes += byteCount;
     const { rows, end, error } = parseCompleteRows(isLast);
@@ -106,6 +109,7 @@ export function createCsvReader(readChunk, { fileName, chunkBytes }) {
     }
     const firstRowNumber = nextRowNumber;
     nextRowNumber += rows.length;
+    previousRows = rows;
     return { rows, firstRowNumber, isLast, error };
   };
 }

@@ -14,22 +14,20 @@ const PAGE_SHIFT = 16;
 const PAGE_LENGTH = 1 << PAGE_SHIFT;
 const OFFSET_MASK = PAGE_LENGTH - 2;
 
-export function createGroupedRows(groupCount) {
-  // Hermes indexes plain arrays faster than typed ones, so only the pages are typed.
-  const lastPointers = new Array(groupCount).fill(-1);
+/** The store overwrites the Int32Arrays in `pages`, which a finished store may have left, before it adds more. */
+export function createGroupedRows(groupCount, pages) {
+  const lastPointers = new Int32Array(groupCount).fill(-1);
   const columns = [[], [], [], []];
   const [column0, column1, column2, column3] = columns;
   const rowList = createRowList();
-  const pages = [];
   let lastPage = null;
-  let lastPageStart = 0;
+  let lastPageStart = -PAGE_LENGTH;
   let freeOffset = PAGE_LENGTH;
 
   function appendPage() {
-    lastPage = new Int32Array(PAGE_LENGTH);
-    lastPageStart = pages.length * PAGE_LENGTH;
+    lastPageStart += PAGE_LENGTH;
+    lastPage = pages[lastPageStart >> PAGE_SHIFT] ??= new Int32Array(PAGE_LENGTH);
     freeOffset = 0;
-    pages.push(lastPage);
   }
 
   /** The values are 32-bit integers. Returns false, and stores nothing, unless `sequence` is a uint32. */

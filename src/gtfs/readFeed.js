@@ -44,7 +44,15 @@ export async function readFeed(file, { signal, onProgress, chunkBytes = DEFAULT_
   await task.yieldIfDue();
   const entries = findFeedEntries(readZipEntries(file));
   const progressPerByte = (1 - GROUPING_PROGRESS_SHARE) / Math.max(1, sumEntryBytes(entries));
-  const context = { file, entries, task, warnings: createWarningLog(), chunkBytes, progressPerByte };
+  const context = {
+    file,
+    entries,
+    task,
+    warnings: createWarningLog(),
+    chunkBytes,
+    progressPerByte,
+    rowPages: [],
+  };
 
   const metadata = await readMetadata(context);
   const stopsById = await readStops(context);
@@ -52,9 +60,10 @@ export async function readFeed(file, { signal, onProgress, chunkBytes = DEFAULT_
   const servicesById = await readServices(context);
   const tripsById = await readTrips(context, { linesById, servicesById });
   await readFrequencies(context, tripsById);
-  // Shapes come first, so that their points are garbage before the stop times set the peak memory.
+  // Shapes come first, so that the stop times reuse the rowPages of their points.
   const polylinesById = await readPolylines(context, tripsById);
   const grouped = await groupTrips(context, { tripsById, stopsById });
+  context.rowPages = [];
   const { stops, stopIndexesById } = await buildStops(task, grouped.patterns, stopsById);
   const transferRules = await readTransferRules(context, stopIndexesById);
   const { shapes, shapeIndexesById } = await indexShapes(task, grouped.trips, polylinesById);

@@ -16,7 +16,7 @@ const UNITS_PER_DEGREE = 1e5;
 
 async function readPoints(context, shapeIds) {
   const groupIndexes = new Map(shapeIds.map((shapeId, groupIndex) => [shapeId, groupIndex]));
-  const points = createGroupedRows(shapeIds.length);
+  const points = createGroupedRows(shapeIds.length, context.rowPages);
 
   function skipRow(cells, value) {
     if (!isBlankRow(cells)) context.warnings.addWarning("INVALID_ROW", SHAPE_TABLE.fileName, value);
@@ -40,13 +40,18 @@ async function readPoints(context, shapeIds) {
   return points;
 }
 
-function encodePoints([lats, lons], pointCount) {
-  const coordinates = new Array(pointCount);
+/** `pairs` is reused between calls. V8 may allocate new pairs in the old generation, which raises the peak RSS. */
+function encodePoints([lats, lons], pointCount, pairs) {
+  while (pairs.length < pointCount) pairs.push([0, 0]);
   for (let index = 0; index < pointCount; index++) {
-    coordinates[index] = [lats[index] / UNITS_PER_DEGREE, lons[index] / UNITS_PER_DEGREE];
+    const pair = pairs[index];
+    pair[0] = lats[index];
+    pair[1] = lons[index];
   }
+  // The values are already scaled, so the precision is 0.
+  const text = polyline.encode(pairs.slice(0, pointCount), 0);
   // The copy is flat. In V8 the encoder's result is a tree of concatenations many times its size.
-  return copyText(polyline.encode(coordinates));
+  return copyText(text);
 }
 
 async function listShapeIds(task, trips) {
@@ -62,9 +67,10 @@ export async function readPolylines(context, tripsById) {
   const shapeIds = await listShapeIds(context.task, tripsById.values());
   const points = await readPoints(context, shapeIds);
   const polylinesById = new Map();
+  const pairs = [];
   await context.task.visitValues(shapeIds, (shapeId, groupIndex) => {
     const pointCount = points.loadGroup(groupIndex);
-    if (pointCount >= 2) polylinesById.set(shapeId, encodePoints(points.columns, pointCount));
+    if (pointCount >= 2) polylinesById.set(shapeId, encodePoints(points.columns, pointCount, pairs));
   });
   return polylinesById;
 }

@@ -27,7 +27,7 @@ const MAX_CACHED_TIME_LENGTH = 12;
 async function createTripLookup(task, tripsById) {
   const tripIds = [];
   await task.visitValues(tripsById.keys(), (tripId) => tripIds.push(tripId));
-  const nextIndexes = new Array(tripIds.length).fill(0);
+  const nextIndexes = new Int32Array(tripIds.length);
   let previousIndex = 0;
   return function findTripIndex(cell) {
     let tripIndex = nextIndexes[previousIndex];
@@ -59,7 +59,7 @@ export async function readStopTimes(context, { tripsById, stopsById }) {
   const { noPickup, noDropOff, interpolated } = STOP_FLAGS;
   const findTripIndex = await createTripLookup(context.task, tripsById);
   const stopKeys = await indexStopKeys(context.task, stopsById);
-  const rows = createGroupedRows(tripsById.size);
+  const rows = createGroupedRows(tripsById.size, context.rowPages);
   const { appendRow } = rows;
   const headsignIndexes = new Map([["", 0]]);
   // A feed repeats each time many times, and in an interpreter a lookup costs far less than parsing.

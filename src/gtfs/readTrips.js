@@ -24,8 +24,9 @@ export function readTrips(context, { linesById, servicesById }) {
   const internedTexts = new Map();
 
   function internText(text) {
-    if (!internedTexts.has(text)) internedTexts.set(text, text);
-    return internedTexts.get(text);
+    const internedText = internedTexts.get(text);
+    if (internedText === undefined) internedTexts.set(text, text);
+    return internedText ?? text;
   }
 
   return readEntities(context, TRIP_TABLE, (record, rowIndex) => ({

@@ -6,10 +6,10 @@
 
 // Sequences whose range is at most this multiple of their count are sorted without comparisons.
 const MAX_DENSE_RANGE_FACTOR = 16;
-const MAX_SLOT_COUNT = 1_000_000;
+const MAX_SLOT_COUNT = 65_536;
 
 function sortDenseRows({ pointers, sequences, slots }, rowCount, maxSequence, slotCount) {
-  for (let slot = 0; slot < slotCount; slot++) slots[slot] = -1;
+  slots.fill(-1, 0, slotCount);
   for (let index = 0; index < rowCount; index++) slots[maxSequence - sequences[index]] = pointers[index];
   let keptRowCount = 0;
   for (let slot = 0; slot < slotCount; slot++) {
@@ -38,7 +38,7 @@ function sortSparseRows({ pointers, sequences }, rowCount) {
 }
 
 export function createRowList() {
-  return { pointers: [], sequences: [], slots: [] };
+  return { pointers: [], sequences: [], slots: new Int32Array(MAX_SLOT_COUNT) };
 }
 
 /** Reorders `rowList.pointers` and returns the number of rows that it keeps. */
