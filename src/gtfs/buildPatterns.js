@@ -52,7 +52,7 @@ function createPattern(source, { lineIndexes, serviceIndexes, headsignIndexes },
       .sort((left, right) => left - right),
     lastServiceDay: services.reduce((lastDay, service) => Math.max(lastDay, service.lastDay), -Infinity),
     maxDurationSec: source.trips.reduce(
-      (maxSec, { profile }) => Math.max(maxSec, profile[profile.length - 1]),
+      (maxSec, { profile }) => Math.max(maxSec, profile[stops.length - 1] + profile[profile.length - 1]),
       0,
     ),
   };

@@ -7,7 +7,7 @@ function compareRuns(left, right) {
   return left.startSec - right.startSec || compareIds(left.trip, right.trip) || left.flags - right.flags;
 }
 
-/** `profileStarts` maps each profile, its arrival offsets followed by its departure offsets, to its start. */
+/** `profileStarts` maps each profile, its arrival offsets followed by its dwell times, to its start. */
 async function concatenateProfiles(task, profileStarts, offsetCount, maxOffsetSec) {
   const arrivalOffsets = createIntegerArray(offsetCount, maxOffsetSec);
   const departureOffsets = createIntegerArray(offsetCount, maxOffsetSec);
@@ -17,10 +17,10 @@ async function concatenateProfiles(task, profileStarts, offsetCount, maxOffsetSe
     const stopCount = profile.length / 2;
     for (let stopPosition = 0; stopPosition < stopCount; stopPosition++) {
       const arrivalSec = profile[stopPosition];
-      const departureSec = profile[stopCount + stopPosition];
+      const dwellSec = profile[stopCount + stopPosition];
       arrivalOffsets[start + stopPosition] = arrivalSec;
-      departureOffsets[start + stopPosition] = departureSec;
-      if (arrivalSec !== departureSec) hasDwellTime = true;
+      departureOffsets[start + stopPosition] = arrivalSec + dwellSec;
+      if (dwellSec !== 0) hasDwellTime = true;
     }
   });
   // Many feeds have no dwell times. One array then serves as both, in memory and in the database.

@@ -35,16 +35,9 @@ function createArrayAllocator() {
   };
 }
 
-function copyColumns(values, firstColumn, secondColumn, length) {
-  for (let index = 0; index < length; index++) {
-    values[index] = firstColumn[index];
-    values[length + index] = secondColumn[index];
-  }
-}
-
 /**
  * Returns `internColumns(firstColumn, secondColumn, length)`, which returns the same entry whenever the first
- * `length` values of both columns are the same. `createEntry(values)` makes each entry from an Int32Array that
+ * `length` values of both Int32Arrays are the same. `createEntry(values)` makes each entry from an Int32Array that
  * holds the first column followed by the second.
  */
 export function createColumnPool(createEntry) {
@@ -59,7 +52,8 @@ export function createColumnPool(createEntry) {
       if (hasEqualColumns(node.values, firstColumn, secondColumn, length)) return node;
     }
     const values = allocateArray(2 * length);
-    copyColumns(values, firstColumn, secondColumn, length);
+    values.set(firstColumn.subarray(0, length));
+    values.set(secondColumn.subarray(0, length), length);
     const node = { values, entry: createEntry(values), nextNode: firstNode };
     buckets.set(hash, node);
     return node;

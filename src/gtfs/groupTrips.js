@@ -44,14 +44,12 @@ function assertTripCounts({ timedTripCount, skippedTripCount, runCount }, warnin
 
 /**
  * Returns `{ patterns, trips, runCount }`. A pattern is `{ line, directionId, sequence, services, trips }`,
- * `trips` holds the valid trips that run, and `runCount` is their number after frequency expansion. The stop
- * times, which take most of an import's memory, are unreachable once this function returns.
+ * `trips` holds the valid trips that run, and `runCount` is their number after frequency expansion. A trip's
+ * `profile` holds its arrival offsets followed by its dwell times.
  */
 export async function groupTrips(context, { tripsById, stopsById }) {
   const { task, warnings } = context;
   const { rows, stopHeadsigns } = await readStopTimes(context, { tripsById, stopsById });
-  const [stopKeys, arrivals, dwellTimes, headsignIndexes] = rows.columns;
-  const departures = [];
   const allStops = [...stopsById.values()];
   const internSequence = createColumnPool((values) => createStopSequence(values, allStops, stopHeadsigns));
   const internProfile = createColumnPool((values) => values);
@@ -69,21 +67,22 @@ export async function groupTrips(context, { tripsById, stopsById }) {
     return sequence.patterns.get(key);
   }
 
-  /** Adds `trip`, whose stop times are loaded, to its pattern. Returns a warning code if it is invalid. */
-  function addTrip(trip, stopCount) {
+  /** Adds `trip` to its pattern. Returns a warning code if it is invalid. */
+  function addTrip(trip, { rowCount: stopCount, columns }) {
     if (!trip.line) return "UNKNOWN_LINE";
     if (trip.hasMalformedRow) return "INVALID_TIMES";
     if (stopCount < 2) return "TOO_FEW_STOP_TIMES";
-    const startSec = convertTimesToOffsets(arrivals, dwellTimes, departures, stopCount);
+    const [stopKeys, arrivals, dwellTimes, headsignIndexes] = columns;
+    const startSec = convertTimesToOffsets(arrivals, dwellTimes, stopCount);
     if (startSec === null) return "INVALID_TIMES";
     const runCount = countTripRuns(trip);
     if (runCount === 0) return null;
 
     const sequence = internSequence(stopKeys, headsignIndexes, stopCount);
-    if (sequence.distancesM) interpolateTimes(arrivals, departures, sequence.distancesM);
+    if (sequence.distancesM) interpolateTimes(arrivals, dwellTimes, sequence.distancesM);
     trip.startSec = startSec;
     trip.endSec = startSec + arrivals[stopCount - 1];
-    trip.profile = internProfile(arrivals, departures, stopCount);
+    trip.profile = internProfile(arrivals, dwellTimes, stopCount);
     trip.pattern = internPattern(sequence, trip);
     trip.pattern.services.add(trip.service);
     trip.pattern.trips.push(trip);
@@ -95,10 +94,10 @@ export async function groupTrips(context, { tripsById, stopsById }) {
   const progressPerTrip = GROUPING_PROGRESS_SHARE / tripsById.size;
   await task.visitValues(tripsById.values(), (trip) => {
     task.addProgress(progressPerTrip);
-    const stopCount = rows.loadGroup(trip.rowIndex);
-    const hasStopTimes = stopCount > 0 || trip.hasSkippedStopTime;
+    const stopTimes = rows.loadGroup(trip.rowIndex);
+    const hasStopTimes = stopTimes.rowCount > 0 || trip.hasSkippedStopTime;
     if (hasStopTimes) counts.timedTripCount++;
-    const warningCode = trip.service ? addTrip(trip, stopCount) : null;
+    const warningCode = trip.service ? addTrip(trip, stopTimes) : null;
     if (!warningCode) return;
     warnings.addWarning(warningCode, "trips.txt", trip.id);
     if (hasStopTimes) counts.skippedTripCount++;

@@ -14,12 +14,44 @@ const PAGE_SHIFT = 16;
 const PAGE_LENGTH = 1 << PAGE_SHIFT;
 const OFFSET_MASK = PAGE_LENGTH - 2;
 
+function createColumns(length) {
+  return Array.from({ length: 4 }, () => new Int32Array(length));
+}
+
+/** Returns the length of the linked list that ends at `lastPointer`, and lists as many of its rows as fit. */
+function listRows({ pointers, sequences }, pages, lastPointer) {
+  let rowCount = 0;
+  for (let pointer = lastPointer; pointer >= 0; rowCount++) {
+    const page = pages[pointer >> PAGE_SHIFT];
+    const offset = pointer & OFFSET_MASK;
+    pointers[rowCount] = pointer;
+    sequences[rowCount] = page[offset + 1];
+    pointer = page[offset];
+  }
+  return rowCount;
+}
+
+function copyValues([column0, column1, column2, column3], pages, pointers, rowCount) {
+  column2.fill(0, 0, rowCount);
+  column3.fill(0, 0, rowCount);
+  for (let index = 0; index < rowCount; index++) {
+    const pointer = pointers[rowCount - 1 - index];
+    const page = pages[pointer >> PAGE_SHIFT];
+    const offset = pointer & OFFSET_MASK;
+    column0[index] = page[offset + 2];
+    column1[index] = page[offset + 3];
+    if (pointer & LONG_ROW_TAG) {
+      column2[index] = page[offset + 4];
+      column3[index] = page[offset + 5];
+    }
+  }
+}
+
 /** The store overwrites the Int32Arrays in `pages`, which a finished store may have left, before it adds more. */
 export function createGroupedRows(groupCount, pages) {
   const lastPointers = new Int32Array(groupCount).fill(-1);
-  const columns = [[], [], [], []];
-  const [column0, column1, column2, column3] = columns;
-  const rowList = createRowList();
+  let columns = createColumns(0);
+  let rowList = createRowList(0);
   let lastPage = null;
   let lastPageStart = -PAGE_LENGTH;
   let freeOffset = PAGE_LENGTH;
@@ -52,35 +84,18 @@ export function createGroupedRows(groupCount, pages) {
     return true;
   }
 
-  function listGroupRows(groupIndex) {
-    const { pointers, sequences } = rowList;
-    let rowCount = 0;
-    for (let pointer = lastPointers[groupIndex]; pointer >= 0; rowCount++) {
-      const page = pages[pointer >> PAGE_SHIFT];
-      const offset = pointer & OFFSET_MASK;
-      pointers[rowCount] = pointer;
-      sequences[rowCount] = page[offset + 1] >>> 0;
-      pointer = page[offset];
-    }
-    return sortRowList(rowList, rowCount);
-  }
-
-  /** Overwrites the start of each of `columns` with the values of a group, and returns its row count. */
+  /** Returns `{ rowCount, columns }`. The four columns may be longer than `rowCount`, and the next call reuses them. */
   function loadGroup(groupIndex) {
-    const rowCount = listGroupRows(groupIndex);
-    const { pointers } = rowList;
-    for (let index = 0; index < rowCount; index++) {
-      const pointer = pointers[rowCount - 1 - index];
-      const page = pages[pointer >> PAGE_SHIFT];
-      const offset = pointer & OFFSET_MASK;
-      const isLongRow = (pointer & LONG_ROW_TAG) !== 0;
-      column0[index] = page[offset + 2];
-      column1[index] = page[offset + 3];
-      column2[index] = isLongRow ? page[offset + 4] : 0;
-      column3[index] = isLongRow ? page[offset + 5] : 0;
+    const storedRowCount = listRows(rowList, pages, lastPointers[groupIndex]);
+    if (storedRowCount > rowList.pointers.length) {
+      columns = createColumns(2 * storedRowCount);
+      rowList = createRowList(2 * storedRowCount);
+      return loadGroup(groupIndex);
     }
-    return rowCount;
+    const rowCount = sortRowList(rowList, storedRowCount);
+    copyValues(columns, pages, rowList.pointers, rowCount);
+    return { rowCount, columns };
   }
 
-  return { appendRow, loadGroup, columns };
+  return { appendRow, loadGroup };
 }

@@ -63,6 +63,7 @@ export async function readFeed(file, { signal, onProgress, chunkBytes = DEFAULT_
   // Shapes come first, so that the stop times reuse the rowPages of their points.
   const polylinesById = await readPolylines(context, tripsById);
   const grouped = await groupTrips(context, { tripsById, stopsById });
+  // The pages take most of an import's memory.
   context.rowPages = [];
   const { stops, stopIndexesById } = await buildStops(task, grouped.patterns, stopsById);
   const transferRules = await readTransferRules(context, stopIndexesById);

@@ -69,8 +69,8 @@ export async function readPolylines(context, tripsById) {
   const polylinesById = new Map();
   const pairs = [];
   await context.task.visitValues(shapeIds, (shapeId, groupIndex) => {
-    const pointCount = points.loadGroup(groupIndex);
-    if (pointCount >= 2) polylinesById.set(shapeId, encodePoints(points.columns, pointCount, pairs));
+    const { rowCount: pointCount, columns } = points.loadGroup(groupIndex);
+    if (pointCount >= 2) polylinesById.set(shapeId, encodePoints(columns, pointCount, pairs));
   });
   return polylinesById;
 }

@@ -21,12 +21,8 @@ function sortDenseRows({ pointers, sequences, slots }, rowCount, maxSequence, sl
 
 function sortSparseRows({ pointers, sequences }, rowCount) {
   const pointersBySequence = new Map();
-  const sortedSequences = new Uint32Array(rowCount);
-  for (let index = 0; index < rowCount; index++) {
-    pointersBySequence.set(sequences[index], pointers[index]);
-    sortedSequences[index] = sequences[index];
-  }
-  sortedSequences.sort();
+  for (let index = 0; index < rowCount; index++) pointersBySequence.set(sequences[index], pointers[index]);
+  const sortedSequences = sequences.subarray(0, rowCount).sort();
   let keptRowCount = 0;
   let previousSequence = -1;
   for (let index = rowCount - 1; index >= 0; index--) {
@@ -37,8 +33,12 @@ function sortSparseRows({ pointers, sequences }, rowCount) {
   return keptRowCount;
 }
 
-export function createRowList() {
-  return { pointers: [], sequences: [], slots: new Int32Array(MAX_SLOT_COUNT) };
+export function createRowList(capacity) {
+  return {
+    pointers: new Int32Array(capacity),
+    sequences: new Uint32Array(capacity),
+    slots: new Int32Array(MAX_SLOT_COUNT),
+  };
 }
 
 /** Reorders `rowList.pointers` and returns the number of rows that it keeps. */

@@ -15,11 +15,10 @@ function unwrapTime(timeSec, previousSec) {
 }
 
 /**
- * Overwrites the first `stopCount` of `arrivals` and `departures` with offsets from the first departure, except
- * where the arrival is blank. Returns that departure, or null when an end is untimed or a time is malformed or
- * decreasing.
+ * Overwrites the first `stopCount` of `arrivals`, except blank ones, with offsets from the first departure, and
+ * unwraps `dwellTimes`. Returns that departure, or null when an end is untimed or a time is malformed or decreasing.
  */
-export function convertTimesToOffsets(arrivals, dwellTimes, departures, stopCount) {
+export function convertTimesToOffsets(arrivals, dwellTimes, stopCount) {
   if (arrivals[0] < 0 || arrivals[stopCount - 1] < 0) return null;
   const startSec = unwrapTime(arrivals[0] + dwellTimes[0], arrivals[0]);
   let previousSec = 0;
@@ -32,12 +31,13 @@ export function convertTimesToOffsets(arrivals, dwellTimes, departures, stopCoun
       arrivalSec = unwrapTime(arrivalSec, previousSec);
       departureSec = unwrapTime(departureSec, arrivalSec);
       if (arrivalSec < previousSec || departureSec < arrivalSec || departureSec >= MAX_TIME_SEC) return null;
+      dwellTimes[stopPosition] = departureSec - arrivalSec;
     }
     arrivals[stopPosition] = arrivalSec - startSec;
-    departures[stopPosition] = departureSec - startSec;
     previousSec = departureSec;
   }
   arrivals[0] = 0;
+  dwellTimes[0] = 0;
   return startSec;
 }
 
@@ -51,19 +51,17 @@ export function getCumulativeDistancesM(stops) {
 }
 
 /** Fills each run of blank times in proportion to the distance between its timed neighbors. */
-export function interpolateTimes(arrivals, departures, distancesM) {
+export function interpolateTimes(arrivals, dwellTimes, distancesM) {
   let fromPosition = 0;
   for (let toPosition = 1, stopCount = distancesM.length; toPosition < stopCount; toPosition++) {
     if (arrivals[toPosition] === BLANK_TIME) continue;
-    const fromSec = departures[fromPosition];
+    const fromSec = arrivals[fromPosition] + dwellTimes[fromPosition];
     const durationSec = arrivals[toPosition] - fromSec;
     const fromM = distancesM[fromPosition];
     const lengthM = distancesM[toPosition] - fromM;
     for (let stopPosition = fromPosition + 1; stopPosition < toPosition; stopPosition++) {
       const elapsedSec = lengthM === 0 ? 0 : (durationSec * (distancesM[stopPosition] - fromM)) / lengthM;
-      const timeSec = Math.round(fromSec + elapsedSec);
-      arrivals[stopPosition] = timeSec;
-      departures[stopPosition] = timeSec;
+      arrivals[stopPosition] = Math.round(fromSec + elapsedSec);
     }
     fromPosition = toPosition;
   }

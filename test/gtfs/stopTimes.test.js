@@ -49,6 +49,13 @@ test("starts a trip at its first departure and keeps later dwell times", async (
   expect(stopTimes).toEqual(["A 08:00:00", "B 08:10:00-08:12:00", "C 49:00:00"]);
 });
 
+test("adds 24 hours to a departure after a dwell time that spans midnight", async () => {
+  const schedule = await importRows("T1,23:40,,A,1", "T1,23:58,00:03,B,2");
+
+  expect(listStopTimes(schedule)).toEqual(["A 23:40:00", "B 23:58:00-24:03:00"]);
+  expect(schedule.patterns[0].maxDurationSec).toBe(1380);
+});
+
 test("adds 24 hours to a time more than 12 hours before the previous one", async () => {
   const stopTimes = await importStopTimes([
     ["A", "23:50"],
