@@ -5,11 +5,15 @@ import { createTestAdapters } from "../../support/testAdapters.js";
 
 const WRAPPED_ADAPTER_NAMES = ["database", "downloader", "fileSystem", "storage"];
 
-/** `hasEffect`: the operation completes before the fault. `isPermanent`: every later operation fails too. */
+/** `hasEffect`: the operation completes before the fault. `isPermanent`: its adapter never recovers. */
 export const FAULT_KINDS = [
   { name: "an error before its effect" },
   { name: "an error after its effect", hasEffect: true },
-  { name: "an error after its effect and in all later operations", hasEffect: true, isPermanent: true },
+  {
+    name: "an error after its effect and in all later operations of its adapter",
+    hasEffect: true,
+    isPermanent: true,
+  },
   { name: "a kill before its effect", isKill: true, isPermanent: true },
   { name: "a kill after its effect", isKill: true, hasEffect: true, isPermanent: true },
 ];
@@ -44,7 +48,9 @@ export function injectFault(adapters, { faultIndex = Infinity, kind = {} } = {})
   /** Returns `{ hasEffect, error }` for the next operation. */
   function startOperation(name) {
     const index = operationNames.push(name) - 1;
-    if (index < faultIndex || (index > faultIndex && !kind.isPermanent)) return { hasEffect: true };
+    const isAdapterFailing =
+      kind.isPermanent && operationNames[faultIndex]?.split(".")[0] === name.split(".")[0];
+    if (index !== faultIndex && !isKilled && !isAdapterFailing) return { hasEffect: true };
     if (kind.isKill) {
       isKilled = true;
       reportKill();
