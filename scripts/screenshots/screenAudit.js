@@ -4,7 +4,8 @@ import { getContrastRatio, MIN_TEXT_CONTRAST_RATIO } from "../../src/theme/lineC
 
 // Inactive screens stay in the document.
 const VISIBLE_SELECTOR = ":visible:not([aria-hidden=true], [aria-hidden=true] *)";
-const CONTROL_SELECTOR = `:is(button, input, [role=link], [role=radio], [role=tab], [role=checkbox])${VISIBLE_SELECTOR}`;
+// A button without tabindex is a map label for screen readers. Touches go to the map's tap gesture.
+const CONTROL_SELECTOR = `:is(button[tabindex], input, [role=link], [role=radio], [role=tab], [role=checkbox])${VISIBLE_SELECTOR}`;
 const UNTYPED_CONTROL_SELECTOR = `div[tabindex="0"]:not([role])${VISIBLE_SELECTOR}`;
 const TEXT_SELECTOR = `div[dir=auto]:not([aria-disabled=true] *)${VISIBLE_SELECTOR}`;
 

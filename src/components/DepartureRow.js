@@ -2,7 +2,7 @@
 import { router } from "expo-router";
 import { memo } from "react";
 import { StyleSheet, View } from "react-native";
-import { useTextColumnStyle } from "../hooks/useFontScale.js";
+import { useHasLargeText, useTextColumnStyle } from "../hooks/useFontScale.js";
 import { useLocale } from "../hooks/useLocale.js";
 import { useSchedule } from "../hooks/useSchedule.js";
 import { describeDeparture, formatDepartureStatus } from "../i18n/departureFormats.js";
@@ -22,6 +22,7 @@ const DepartureButton = memo(function DepartureButton({ status, isPast, isNext, 
   const { t } = useLocale();
   const schedule = useSchedule();
   const columnStyle = useTextColumnStyle(140);
+  const isStacked = useHasLargeText();
   const { timezone } = schedule.feed;
   const { departureAt, line, headsign, isApproximate, isFirst, isLast } = departure;
   const color = isPast ? COLORS.textSubtle : COLORS.text;
@@ -31,9 +32,9 @@ const DepartureButton = memo(function DepartureButton({ status, isPast, isNext, 
       onPress={() => router.push(getTripPath(schedule, departure))}
       style={[styles.row, isPast && styles.pastRow, isNext && styles.nextRow]}
     >
-      <View style={[styles.service, columnStyle]}>
+      <View style={[isStacked ? styles.stackedService : styles.service, columnStyle]}>
         <LineBadge line={line} isSmall={isPast} isDimmed={isPast} />
-        <WrapRow style={styles.headsign}>
+        <WrapRow style={!isStacked && styles.headsign}>
           <AppText variant={isPast ? "caption" : "body"} color={color} style={styles.headsignText}>
             {formatName(headsign)}
           </AppText>
@@ -81,6 +82,7 @@ const styles = StyleSheet.create({
   pastRow: { minHeight: 44, paddingVertical: SPACING.xs, backgroundColor: COLORS.page },
   nextRow: { backgroundColor: COLORS.primaryTint },
   service: { flexDirection: "row", alignItems: "center", gap: 10 },
+  stackedService: { alignItems: "flex-start", gap: 2, paddingTop: 6 },
   headsign: { flex: 1 },
   headsignText: { flexShrink: 1 },
   times: { alignItems: "flex-end" },

@@ -1,4 +1,5 @@
 /** A search box with a clear button. `label` is its placeholder and its name for screen readers. */
+import { memo } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { useLocale } from "../hooks/useLocale.js";
 import { COLORS } from "../theme/colors.js";
@@ -9,7 +10,7 @@ import { IconButton } from "./IconButton.js";
 
 const MAX_SEARCH_LENGTH = 100;
 
-export function SearchField({ label, value, onChangeText, style, ...inputProps }) {
+export const SearchField = memo(function SearchField({ label, value, onChangeText, style, ...inputProps }) {
   const { t } = useLocale();
   return (
     <View style={[styles.field, style]}>
@@ -40,7 +41,7 @@ export function SearchField({ label, value, onChangeText, style, ...inputProps }
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   field: {

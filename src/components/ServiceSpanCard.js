@@ -33,7 +33,7 @@ export function SpanTime({ label, at, serviceDay, viewedDay, ...timeProps }) {
 export function ServiceSpanCard({ span, viewedDay, scope }) {
   const { t } = useLocale();
   const { timezone } = useSchedule().feed;
-  const columnStyle = useTextColumnStyle(88);
+  const columnStyle = useTextColumnStyle(80);
   const currentDay = useCurrentDay();
   const dayName = formatServiceDay(t, span?.serviceDay ?? viewedDay, { localDay: viewedDay, currentDay });
   return (
@@ -49,7 +49,7 @@ export function ServiceSpanCard({ span, viewedDay, scope }) {
         <AppText variant="label">{dayName}</AppText>
       </View>
       {span ? (
-        <WrapRow style={styles.times}>
+        <WrapRow gap={SPACING.lg}>
           <SpanTime
             label={t("common.first")}
             at={span.firstAt}
@@ -78,5 +78,4 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     padding: SPACING.md,
   },
-  times: { flexShrink: 1, columnGap: SPACING.lg },
 });

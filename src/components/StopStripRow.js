@@ -1,6 +1,6 @@
 /** One stop of a route strip: a marker on a vertical track in the line's color, beside the stop's text. */
 import { StyleSheet, View } from "react-native";
-import { useTextColumnStyle } from "../hooks/useFontScale.js";
+import { useHasLargeText, useTextColumnStyle } from "../hooks/useFontScale.js";
 import { COLORS } from "../theme/colors.js";
 import { RADIUS, SPACING } from "../theme/layout.js";
 import { getPathColor } from "../theme/mapColors.js";
@@ -47,6 +47,7 @@ export function StopStripRow({
   ...containerProps
 }) {
   const columnStyle = useTextColumnStyle(110);
+  const isStacked = useHasLargeText();
   const Container = containerProps.onPress ? Touchable : View;
   return (
     <Container
@@ -55,7 +56,7 @@ export function StopStripRow({
       {...containerProps}
     >
       <StripTrack line={line} marker={marker} isFirst={isFirst} isLast={isLast} isDimmed={isDimmed} />
-      <View style={styles.content}>
+      <View style={[styles.content, isStacked && styles.stackedContent]}>
         <View style={[styles.text, columnStyle]}>
           <AppText
             variant={marker === "major" ? "label" : "body"}
@@ -98,5 +99,7 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingVertical: SPACING.sm,
   },
+  // A time below its stop must not pass for that of the next stop.
+  stackedContent: { justifyContent: "flex-start", paddingVertical: SPACING.lg },
   text: { alignItems: "flex-start" },
 });

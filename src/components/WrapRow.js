@@ -7,5 +7,5 @@ export function WrapRow({ gap = SPACING.xs, style, ...viewProps }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center" },
+  row: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", maxWidth: "100%" },
 });

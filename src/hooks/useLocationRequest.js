@@ -1,5 +1,5 @@
 /** One location fix on demand. It is held in memory only. */
-import { useRef, useState } from "react";
+import { useCallback, useRef, useState } from "react";
 import { getCurrentPosition } from "../services/location.service.js";
 import { useAppContext } from "./useAppContext.js";
 
@@ -12,7 +12,7 @@ export function useLocationRequest() {
   const [request, setRequest] = useState(null);
   const latestRequestIdRef = useRef(0);
 
-  async function startRequest() {
+  const startRequest = useCallback(async () => {
     const requestId = ++latestRequestIdRef.current;
     setRequest({ fix: null, error: null });
     const result = await getCurrentPosition(context).then(
@@ -20,12 +20,12 @@ export function useLocationRequest() {
       (error) => ({ fix: null, error }),
     );
     if (requestId === latestRequestIdRef.current) setRequest(result);
-  }
+  }, [context]);
 
-  function clearRequest() {
+  const clearRequest = useCallback(() => {
     latestRequestIdRef.current += 1;
     setRequest(null);
-  }
+  }, []);
 
   return { request, startRequest, clearRequest };
 }

@@ -23,6 +23,6 @@ export async function runScenario({ page, feed, findText, openTab, saveScreensho
   await saveScreenshot("recent");
 
   await page.getByRole("radio", { name: "Rail" }).click();
-  await findText("East Kapolei").waitFor();
+  await findText("Skyline").waitFor();
   await saveScreenshot("rail");
 }

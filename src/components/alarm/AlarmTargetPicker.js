@@ -24,7 +24,7 @@ function TargetRow({ target: { arrivalAt, stopName, summary }, previousTarget, i
       leading={<Icon name={icon} size={22} color={COLORS.primary} />}
       title={stopName}
       subtitle={summary === previousTarget?.summary ? null : summary}
-      trailing={<TimeText at={arrivalAt} variant="label" />}
+      accessory={<TimeText at={arrivalAt} variant="label" />}
       {...rowProps}
     />
   );

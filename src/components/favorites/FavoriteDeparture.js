@@ -11,36 +11,39 @@ import { Pill } from "../Pill.js";
 import { TimeText } from "../TimeText.js";
 import { WrapRow } from "../WrapRow.js";
 
-/** `status` is the text below the time, or null. `details` are the lines of text below the headsign. */
+/** `status` is the text below the time, or null. `details` are the lines of text below the departure. */
 export function FavoriteDeparture({ departure, status, details }) {
   const { t } = useLocale();
   const columnStyle = useTextColumnStyle(80);
   return (
-    <WrapRow gap={SPACING.sm} style={styles.row}>
-      <LineBadge line={departure.line} />
-      <View style={[styles.description, columnStyle]}>
-        <AppText>{formatName(departure.headsign)}</AppText>
-        {details.map((detail) => (
-          <AppText key={detail} variant="caption" color={COLORS.textSecondary}>
-            {detail}
-          </AppText>
-        ))}
-        {departure.isLast && <Pill tone="warning" label={t("common.last")} />}
-      </View>
-      <View style={styles.time}>
-        <TimeText at={departure.departureAt} isApproximate={departure.isApproximate} />
-        {status && (
-          <AppText variant="captionStrong" color={COLORS.primaryText}>
-            {status}
-          </AppText>
-        )}
-      </View>
-    </WrapRow>
+    <View style={styles.row}>
+      <WrapRow gap={SPACING.sm}>
+        <LineBadge line={departure.line} />
+        <View style={[styles.description, columnStyle]}>
+          <AppText>{formatName(departure.headsign)}</AppText>
+          {departure.isLast && <Pill tone="warning" label={t("common.last")} />}
+        </View>
+        <View style={styles.time}>
+          <TimeText at={departure.departureAt} isApproximate={departure.isApproximate} />
+          {status && (
+            <AppText variant="captionStrong" color={COLORS.primaryText}>
+              {status}
+            </AppText>
+          )}
+        </View>
+      </WrapRow>
+      {details.map((detail) => (
+        <AppText key={detail} variant="caption" color={COLORS.textSecondary}>
+          {detail}
+        </AppText>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: {
+    gap: 2,
     paddingHorizontal: SPACING.md,
     paddingVertical: SPACING.sm,
     borderTopWidth: 1,

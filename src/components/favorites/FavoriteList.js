@@ -1,4 +1,5 @@
 /** The list of favorites with their next departures. */
+import { memo } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { useFavoriteRows } from "../../hooks/useFavoriteRows.js";
 import { useLocale } from "../../hooks/useLocale.js";
@@ -11,37 +12,36 @@ import { ExpiryNote } from "../sync/ExpiryNote.js";
 import { FavoriteRow } from "./FavoriteRow.js";
 import { SwipeableRow } from "./SwipeableRow.js";
 
-export function FavoriteList({ favorites, isEditing, onRename, onDelete }) {
+const FavoriteCard = memo(function FavoriteCard({ row, isEditing, onRename, onDelete }) {
+  const deleteFavorite = () => onDelete(row.favorite);
+  return (
+    <View style={styles.card}>
+      <CardSegment isFirst isLast>
+        <SwipeableRow onDelete={deleteFavorite}>
+          <FavoriteRow
+            row={row}
+            isEditing={isEditing}
+            onRename={() => onRename(row.favorite)}
+            onDelete={deleteFavorite}
+          />
+        </SwipeableRow>
+      </CardSegment>
+    </View>
+  );
+});
+
+/** `cardProps` are `isEditing`, `onRename` and `onDelete`. */
+export function FavoriteList({ favorites, ...cardProps }) {
   const { t } = useLocale();
   const nowAt = useNow();
   const rows = useFavoriteRows({ favorites, at: nowAt });
-
-  function renderRow({ item: row }) {
-    const { favorite } = row;
-    const deleteFavorite = () => onDelete(favorite);
-    return (
-      <View style={styles.card}>
-        <CardSegment isFirst isLast>
-          <SwipeableRow onDelete={deleteFavorite}>
-            <FavoriteRow
-              row={row}
-              nowAt={nowAt}
-              isEditing={isEditing}
-              onRename={() => onRename(favorite)}
-              onDelete={deleteFavorite}
-            />
-          </SwipeableRow>
-        </CardSegment>
-      </View>
-    );
-  }
 
   // A recycling list would give a row the swipe offset of a deleted one.
   return (
     <FlatList
       contentContainerStyle={styles.content}
       data={rows}
-      renderItem={renderRow}
+      renderItem={({ item }) => <FavoriteCard row={item} {...cardProps} />}
       keyExtractor={(row) => row.favorite.id}
       ListHeaderComponent={
         <View style={styles.header}>

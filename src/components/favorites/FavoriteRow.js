@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import Toast from "react-native-toast-message";
 import { useFavoriteDescription } from "../../hooks/useFavoriteDescription.js";
 import { useLocale } from "../../hooks/useLocale.js";
+import { useClockValue } from "../../hooks/useNow.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { describeDeparture, formatDepartureStatus } from "../../i18n/departureFormats.js";
 import { formatRowMessage, listDepartureDetails } from "../../i18n/favoriteFormats.js";
@@ -30,15 +31,23 @@ function getIconProps({ kind, mode }) {
 }
 
 /** `row` is a row of `buildFavoriteRows`. */
-export function FavoriteRow({ row, nowAt, isEditing, onRename, onDelete }) {
+export function FavoriteRow({ row, isEditing, onRename, onDelete }) {
   const { t } = useLocale();
   const { timezone } = useSchedule().feed;
   const { name, details } = useFavoriteDescription(row.favorite);
   const path = getTargetPath(row.target);
   const message = formatRowMessage(t, row);
-  const entries = row.departures.map((departure) => ({
+  // As one string, the statuses render the row only when one of them changes.
+  const statuses = JSON.parse(
+    useClockValue((nowAt) =>
+      JSON.stringify(
+        row.departures.map(({ departureAt }) => formatDepartureStatus(t, timezone, departureAt, { nowAt })),
+      ),
+    ),
+  );
+  const entries = row.departures.map((departure, index) => ({
     departure,
-    status: formatDepartureStatus(t, timezone, departure.departureAt, { nowAt }),
+    status: statuses[index],
     details: listDepartureDetails(t, timezone, row, departure),
   }));
   const entryLabels = entries.flatMap((entry) => [

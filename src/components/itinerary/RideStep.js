@@ -53,7 +53,7 @@ export function RideStep({ step, departureDay }) {
       <ListRow
         accessible
         aria-label={formatTripName(t, step)}
-        leading={<LineBadge line={line} />}
+        badge={<LineBadge line={line} />}
         title={t("lines.destination", { headsign: formatName(headsign) })}
         style={styles.header}
       />

@@ -23,7 +23,7 @@ const LineRow = memo(function LineRow({ line, headsign }) {
   const destination = headsign && t("lines.destination", { headsign: formatName(headsign) });
   return (
     <ListRow
-      leading={
+      badge={
         <View style={styles.badge}>
           <LineBadge line={line} />
         </View>

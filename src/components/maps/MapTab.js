@@ -13,9 +13,8 @@ export function MapTab() {
   const { t } = useLocale();
   const system = useActiveSystem();
   return (
-    <Screen kind="tab" title={t("maps.title")} subtitle={system.name}>
+    <Screen kind="tab" title={t("maps.title")} subtitle={system.name} action={<ModeSwitch />}>
       <ScreenControls>
-        <ModeSwitch />
         <StoreRecoveryNote storeName="maps" />
       </ScreenControls>
       <NetworkMap />

@@ -94,7 +94,7 @@ export function SystemMapRow({ systemId, asset }) {
     <ListRow
       title={title}
       subtitle={map ? t("maps.notPrepared") : downloadHint}
-      trailing={
+      accessory={
         <Button
           label={t(map ? "maps.prepare" : "maps.download")}
           aria-label={t(map ? "maps.prepareMap" : "maps.downloadMap", { title })}

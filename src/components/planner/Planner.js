@@ -1,5 +1,7 @@
 /** The Route tab: the fields, the results and the recent searches. */
-import { useRef } from "react";
+import { useEffect, useRef } from "react";
+import { useActiveAlarm } from "../../hooks/useAlarm.js";
+import { useHasElapsed } from "../../hooks/useHasElapsed.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { usePlannerForm } from "../../hooks/usePlannerForm.js";
 import { AlarmBanner } from "../alarm/AlarmBanner.js";
@@ -18,6 +20,12 @@ export function Planner() {
   const form = usePlannerForm();
   const scrollRef = useRef(null);
   const { from, to } = form;
+
+  // The banner of a ringing alarm, with Dismiss, is at the top.
+  const isAlarmDue = useHasElapsed(useActiveAlarm()?.fireAt ?? Infinity);
+  useEffect(() => {
+    if (isAlarmDue) scrollRef.current.scrollTo({ y: 0, animated: false });
+  }, [isAlarmDue]);
 
   function repeatSearch(search) {
     form.setEndpoints(search);

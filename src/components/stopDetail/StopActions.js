@@ -59,6 +59,13 @@ export function StopActions({ stop }) {
 
 const styles = StyleSheet.create({
   bar: { flexDirection: "row", borderTopWidth: 1, borderColor: COLORS.border },
-  action: { flex: 1, alignItems: "center", gap: 2, paddingVertical: SPACING.sm },
+  action: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: "center",
+    gap: 2,
+    paddingHorizontal: 2,
+    paddingVertical: SPACING.sm,
+  },
   label: { textAlign: "center" },
 });

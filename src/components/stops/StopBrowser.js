@@ -1,5 +1,5 @@
 /** The Stops tab: a search box and the Nearest button, above the list of stops or the nearest ones. */
-import { useDeferredValue, useState } from "react";
+import { memo, useCallback, useDeferredValue, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useLocationRequest } from "../../hooks/useLocationRequest.js";
@@ -13,22 +13,38 @@ import { SearchField } from "../SearchField.js";
 import { WrapRow } from "../WrapRow.js";
 import { StopList } from "./StopList.js";
 
+const NearestButton = memo(function NearestButton({ onPress }) {
+  const { t } = useLocale();
+  return (
+    <Button
+      variant="primary"
+      icon="locate"
+      label={t("nearest.button")}
+      onPress={onPress}
+      style={styles.button}
+    />
+  );
+});
+
 function StopSearch() {
   const { t } = useLocale();
   const [searchText, setSearchText] = useState("");
   const deferredSearchText = useDeferredValue(searchText);
   const { request, startRequest, clearRequest } = useLocationRequest();
 
-  function changeSearchText(text) {
-    clearRequest();
-    setSearchText(text);
-  }
+  const changeSearchText = useCallback(
+    (text) => {
+      clearRequest();
+      setSearchText(text);
+    },
+    [clearRequest],
+  );
 
-  function showNearest() {
+  const showNearest = useCallback(() => {
     Keyboard.dismiss();
     setSearchText("");
     startRequest();
-  }
+  }, [startRequest]);
 
   return (
     <>
@@ -40,13 +56,7 @@ function StopSearch() {
             onChangeText={changeSearchText}
             style={styles.searchField}
           />
-          <Button
-            variant="primary"
-            icon="locate"
-            label={t("nearest.button")}
-            onPress={showNearest}
-            style={styles.button}
-          />
+          <NearestButton onPress={showNearest} />
         </WrapRow>
         {!request && searchText === "" && <StoreRecoveryNote storeName="recentStops" />}
       </ScreenControls>

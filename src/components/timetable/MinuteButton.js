@@ -51,7 +51,7 @@ const styles = StyleSheet.create({
     minWidth: 52,
     paddingTop: 6,
     paddingBottom: SPACING.xs,
-    paddingHorizontal: 2,
+    paddingHorizontal: 6,
     borderRadius: RADIUS.badge,
     borderWidth: 2,
     borderColor: COLORS.surface,

@@ -1,5 +1,6 @@
 /** The body of both Timetable screens: the date, the filters and the day's departures by hour. */
 import { useState } from "react";
+import { ScrollView, StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { getMinuteStart, useClockValue, useCurrentDay } from "../../hooks/useNow.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
@@ -33,18 +34,20 @@ export function Timetable({ scope, serviceDay, onChangeDay, children }) {
     isRunningDay && serviceDay === currentDay ? null : getInstant(timezone, { day: serviceDay, hour: 12 });
   return (
     <>
-      <ScreenControls>
-        <ExpiryNote />
-        <DateTimeField
-          hasTime={false}
-          chosenAt={chosenAt}
-          onChange={(at) => onChangeDay(at === null ? runningDay : getLocalDay(timezone, at))}
-        />
-        {children}
-        {hasOneLine && legend.length > 1 && (
-          <HeadsignFilter legend={legend} headsign={headsign} onChange={setChosenHeadsign} />
-        )}
-      </ScreenControls>
+      <ScrollView alwaysBounceVertical={false} style={styles.controls}>
+        <ScreenControls>
+          <ExpiryNote />
+          <DateTimeField
+            hasTime={false}
+            chosenAt={chosenAt}
+            onChange={(at) => onChangeDay(at === null ? runningDay : getLocalDay(timezone, at))}
+          />
+          {children}
+          {hasOneLine && legend.length > 1 && (
+            <HeadsignFilter legend={legend} headsign={headsign} onChange={setChosenHeadsign} />
+          )}
+        </ScreenControls>
+      </ScrollView>
       {hours.length > 0 ? (
         <HourList
           key={JSON.stringify([scope.stopId, scope.lineId, serviceDay, headsign])}
@@ -57,3 +60,8 @@ export function Timetable({ scope, serviceDay, onChangeDay, children }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // With large text, the controls would leave no room for the table.
+  controls: { flexGrow: 0, flexShrink: 0, maxHeight: "38%" },
+});
