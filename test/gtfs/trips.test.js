@@ -46,6 +46,12 @@ describe("frequencies", () => {
     expect(listWarnings(schedule)).toEqual([["INVALID_FREQUENCY", "frequencies.txt", 1]]);
   });
 
+  test("runs a trip at its own times when its only frequency has a headway of 0", async () => {
+    const schedule = await buildSchedule({ trips, frequencies: [{ ...frequency, headwaySec: 0 }] });
+
+    expect(Array.from(schedule.trips.startSecs, formatServiceTime)).toEqual(["08:00:00"]);
+  });
+
   test("skips a template whose frequency has a malformed time", async () => {
     const schedule = await buildSchedule({
       trips: addValidTrips(trips),
