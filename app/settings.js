@@ -1,6 +1,7 @@
 /** Settings. */
 import { AlarmSettings } from "../src/components/alarm/AlarmSettings.js";
 import { Screen, ScreenScroll } from "../src/components/Screen.js";
+import { LanguageSetting } from "../src/components/settings/LanguageSetting.js";
 import { WalkingSpeedSetting } from "../src/components/settings/WalkingSpeedSetting.js";
 import { StoreRecoveryNote } from "../src/components/shell/StoreRecovery.js";
 import { useLocale } from "../src/hooks/useLocale.js";
@@ -11,6 +12,7 @@ export default function SettingsScreen() {
     <Screen title={t("settings.title")}>
       <ScreenScroll>
         <StoreRecoveryNote storeName="settings" />
+        <LanguageSetting />
         <WalkingSpeedSetting />
         <AlarmSettings />
       </ScreenScroll>

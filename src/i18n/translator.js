@@ -2,9 +2,10 @@
 import { I18n } from "i18n-js";
 import { getOrCreateBounded } from "../utils/collections.js";
 import { ENGLISH } from "./locales/en/index.js";
+import { JAPANESE } from "./locales/ja/index.js";
 
 const DEFAULT_LANGUAGE = "en";
-export const TRANSLATIONS = { en: ENGLISH };
+export const TRANSLATIONS = { en: ENGLISH, ja: JAPANESE };
 export const LANGUAGES = Object.keys(TRANSLATIONS);
 
 /** Keys with a `count` have one template for each value. */

@@ -1,0 +1,48 @@
+/** The Japanese text, one file per feature. It is model-translated. */
+import about from "./about.json";
+import advisories from "./advisories.json";
+import alarm from "./alarm.json";
+import common from "./common.json";
+import errors from "./errors.json";
+import favorites from "./favorites.json";
+import formats from "./formats.json";
+import lines from "./lines.json";
+import maps from "./maps.json";
+import more from "./more.json";
+import nearby from "./nearby.json";
+import nearest from "./nearest.json";
+import planner from "./planner.json";
+import settings from "./settings.json";
+import shell from "./shell.json";
+import stopDetail from "./stopDetail.json";
+import stops from "./stops.json";
+import sync from "./sync.json";
+import systems from "./systems.json";
+import timetable from "./timetable.json";
+import trip from "./trip.json";
+import website from "./website.json";
+
+export const JAPANESE = {
+  about,
+  advisories,
+  alarm,
+  common,
+  errors,
+  favorites,
+  formats,
+  lines,
+  maps,
+  more,
+  nearby,
+  nearest,
+  planner,
+  settings,
+  shell,
+  stopDetail,
+  stops,
+  sync,
+  systems,
+  timetable,
+  trip,
+  website,
+};
