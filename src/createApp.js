@@ -3,6 +3,7 @@ import { QueryClient, QueryClientProvider } from "@tanstack/react-query";
 import { ExpoRoot } from "expo-router";
 import * as SplashScreen from "expo-splash-screen";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { RendererHost } from "./components/maps/RendererHost.js";
 import { LocaleProvider } from "./components/shell/LocaleProvider.js";
 import { AppContext } from "./hooks/useAppContext.js";
 import { routeContext } from "./routeContext.js";
@@ -27,7 +28,9 @@ export function createApp(adapters) {
         <AppContext value={context}>
           <QueryClientProvider client={queryClient}>
             <LocaleProvider>
-              <ExpoRoot context={routeContext} />
+              <RendererHost>
+                <ExpoRoot context={routeContext} />
+              </RendererHost>
             </LocaleProvider>
           </QueryClientProvider>
         </AppContext>

@@ -1,7 +1,7 @@
 /** One system map on the Map tab: its Download button, its progress or failure, or the link to the viewer. */
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { useAdapters, useStoredState } from "../../hooks/useAppContext.js";
+import { useStoredState } from "../../hooks/useAppContext.js";
 import { useIsConnected } from "../../hooks/useIsConnected.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useMapInstall } from "../../hooks/useMapInstall.js";
@@ -16,15 +16,7 @@ import { ListRow } from "../ListRow.js";
 import { Note } from "../Note.js";
 import { ProgressBar } from "../ProgressBar.js";
 import { WrapRow } from "../WrapRow.js";
-
-function HiddenRenderer({ channel: { attachView, handleMessage, handleFailure } }) {
-  const { MapRenderer } = useAdapters().views;
-  return (
-    <View aria-hidden style={styles.renderer}>
-      <MapRenderer ref={attachView} onMessage={handleMessage} onFailure={handleFailure} />
-    </View>
-  );
-}
+import { HostedRenderer } from "./RendererHost.js";
 
 function InstallProgress({ install, isDownloaded }) {
   const { t } = useLocale();
@@ -37,7 +29,7 @@ function InstallProgress({ install, isDownloaded }) {
         />
       </View>
       <IconButton icon="close" label={t("common.cancel")} onPress={install.cancel} />
-      {install.rendererChannel && <HiddenRenderer channel={install.rendererChannel} />}
+      {install.rendererChannel && <HostedRenderer channel={install.rendererChannel} />}
     </View>
   );
 }
@@ -120,12 +112,4 @@ const styles = StyleSheet.create({
   progressBar: { flex: 1 },
   failure: { margin: SPACING.md },
   action: { flexGrow: 1 },
-  renderer: {
-    position: "absolute",
-    width: 1,
-    height: 1,
-    opacity: 0,
-    overflow: "hidden",
-    pointerEvents: "none",
-  },
 });
