@@ -36,6 +36,10 @@ export default function AboutScreen() {
             <AppText key={topic}>{t(`about.privacy.${topic}`)}</AppText>
           ))}
         </Card>
+        <SectionHeading title={t("about.softwareTitle")} />
+        <Card>
+          <AppText>{t("about.software")}</AppText>
+        </Card>
       </ScreenScroll>
     </Screen>
   );

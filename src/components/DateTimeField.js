@@ -18,7 +18,7 @@ const PICKER_MODES = {
   time: { icon: "time-outline", labelKey: "common.changeTime" },
 };
 
-function PickerButton({ mode, chosenAt, onChange }) {
+function PickerButton({ mode, chosenAt, fixedLabel, onChange }) {
   const { t, language } = useLocale();
   const { clock, views } = useAdapters();
   const { timezone } = useSchedule().feed;
@@ -26,11 +26,12 @@ function PickerButton({ mode, chosenAt, onChange }) {
   // The open dialog's value, or null. It is fixed so that a clock tick does not reset the dialog.
   const [valueAt, setValueAt] = useState(null);
   const { icon, labelKey } = PICKER_MODES[mode];
-  const label = useClockValue((nowAt) =>
+  const valueLabel = useClockValue((nowAt) =>
     mode === "date"
       ? formatRelativeDate(t, getLocalDay(timezone, chosenAt ?? nowAt), getLocalDay(timezone, nowAt))
       : formatTime(t, timezone, chosenAt ?? nowAt),
   );
+  const label = fixedLabel ?? valueLabel;
 
   function handleConfirm(pickedAt) {
     const [dateAt, timeAt] = mode === "date" ? [pickedAt, valueAt] : [valueAt, pickedAt];
@@ -63,14 +64,20 @@ function PickerButton({ mode, chosenAt, onChange }) {
   );
 }
 
-/** `chosenAt` is an instant, or null to follow the clock. `hasTime={false}` leaves only the date. */
-export const DateTimeField = memo(function DateTimeField({ chosenAt, onChange, hasTime = true }) {
+/** `chosenAt` is an instant, or null to follow the clock. With `dayName`, there is only a date button of that name. */
+export const DateTimeField = memo(function DateTimeField({ chosenAt, onChange, dayName }) {
   const { t } = useLocale();
+  const hasTime = dayName === undefined;
   return (
     <WrapRow gap={SPACING.sm}>
       {hasTime && <PickerButton mode="date" chosenAt={chosenAt} onChange={onChange} />}
       <View style={styles.lastPair}>
-        <PickerButton mode={hasTime ? "time" : "date"} chosenAt={chosenAt} onChange={onChange} />
+        <PickerButton
+          mode={hasTime ? "time" : "date"}
+          chosenAt={chosenAt}
+          fixedLabel={dayName}
+          onChange={onChange}
+        />
         <Button label={t("common.now")} disabled={chosenAt === null} onPress={() => onChange(null)} />
       </View>
     </WrapRow>

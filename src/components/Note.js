@@ -24,7 +24,7 @@ export function Note({ tone = "info", icon = TONE_ICONS[tone], message, style, c
     <View style={[styles.note, { backgroundColor: background, borderColor: border }, style]}>
       <View style={styles.content}>
         <Icon name={icon} size={18} color={text} />
-        <AppText variant="captionStrong" color={text} style={styles.message} aria-live="polite">
+        <AppText variant="captionStrong" color={text} style={styles.message} accessibilityLiveRegion="polite">
           {message}
         </AppText>
       </View>

@@ -20,7 +20,7 @@ export function TextField({ label, error, ...inputProps }) {
         {...inputProps}
       />
       {error ? (
-        <AppText variant="caption" color={COLORS.danger} aria-live="polite">
+        <AppText variant="caption" color={COLORS.danger} accessibilityLiveRegion="polite">
           {error}
         </AppText>
       ) : null}

@@ -20,13 +20,19 @@ import { AppText } from "../AppText.js";
 import { Icon } from "../Icon.js";
 import { Touchable } from "../Touchable.js";
 
+function preventLineBreaks(text) {
+  return text.replace(/ /g, "\u00A0");
+}
+
 function MatchRow({ advisories, stops, lines }) {
   const { t } = useLocale();
   // Future advisories sort last, so the first has a start text only when none is in effect.
   const { startText } = useAdvisoryText(advisories[0]);
   const names = formatList(t, [
-    ...stops.map(({ code, name }) => (code ? t("stops.code", { code }) : formatName(name))),
-    ...lines.map((line) => formatLineTitle(t, line)),
+    ...stops.map(({ code, name }) =>
+      code ? preventLineBreaks(t("stops.code", { code })) : formatName(name),
+    ),
+    ...lines.map((line) => preventLineBreaks(formatLineTitle(t, line))),
   ]);
   const label = joinDetails([t("advisories.note", { count: advisories.length, names }), startText]);
   return (

@@ -37,7 +37,7 @@ function ActiveAlarmCard({ alarm }) {
     <Card style={[styles.card, { backgroundColor: background, borderColor: border }]}>
       <WrapRow gap={SPACING.sm} style={styles.header}>
         <Icon name="alarm" size={24} color={text} />
-        <AppText variant="heading" color={text} aria-live="polite" style={styles.title}>
+        <AppText variant="heading" color={text} accessibilityLiveRegion="polite" style={styles.title}>
           {isDue ? t("alarm.getReady") : t("alarm.banner.title", { time: fireTime })}
         </AppText>
         <Button

@@ -55,7 +55,12 @@ export function AlarmSheet({ targets, initialIndex = 0, onClose }) {
   );
 
   return (
-    <View aria-modal onAccessibilityEscape={closeSheet} style={StyleSheet.absoluteFill}>
+    <View
+      aria-modal
+      accessibilityViewIsModal
+      onAccessibilityEscape={closeSheet}
+      style={StyleSheet.absoluteFill}
+    >
       <BottomSheet
         ref={sheetRef}
         // By default the content is one accessible element, which hides its controls from screen readers.

@@ -64,7 +64,6 @@ function LineContent({ line }) {
       ) : (
         <NoLineService board={board} onChangeTime={setChosenAt} />
       )}
-      <LineMap line={line} patterns={board.patterns} />
       <ScheduledHeading
         timetablePath={getLineTimetablePath({ lineId: line.id, directionId: direction.id, serviceDay })}
       />
@@ -75,7 +74,12 @@ function LineContent({ line }) {
       data={rows}
       renderItem={renderRow}
       ListHeaderComponent={header}
-      ListFooterComponent={<ApproximateNote times={rows.map((row) => row.nextTime)} style={styles.footer} />}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          <ApproximateNote times={rows.map((row) => row.nextTime)} />
+          <LineMap line={line} patterns={board.patterns} />
+        </View>
+      }
     />
   );
 }
@@ -106,5 +110,5 @@ export function LineDetail({ lineId }) {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.md, paddingBottom: SPACING.md },
-  footer: { marginTop: SPACING.md },
+  footer: { gap: SPACING.md, paddingTop: SPACING.md },
 });

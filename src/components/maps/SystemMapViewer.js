@@ -23,7 +23,7 @@ function PageSelector({ pageIndex, pageCount, onChange }) {
         disabled={pageIndex === 0}
         onPress={() => onChange(pageIndex - 1)}
       />
-      <AppText variant="label" aria-live="polite">
+      <AppText variant="label" accessibilityLiveRegion="polite">
         {t("maps.page", { number: pageIndex + 1, total: pageCount })}
       </AppText>
       <IconButton

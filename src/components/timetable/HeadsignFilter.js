@@ -30,7 +30,7 @@ export function HeadsignFilter({ legend, headsign, onChange }) {
             aria-checked={isSelected}
             aria-label={t("timetable.onlyDestination", { headsign: name })}
             variant={isSelected ? "tinted" : "outlined"}
-            icon={isSelected ? "checkmark" : undefined}
+            icon={isSelected ? "checkbox" : "square-outline"}
             label={joinDetails([entry.mark, name])}
             onPress={() => onChange(isSelected ? null : entry.headsign)}
             style={{ maxWidth }}

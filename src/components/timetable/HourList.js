@@ -5,7 +5,6 @@ import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { COLORS } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
-import { AppText } from "../AppText.js";
 import { ApproximateNote } from "../ApproximateNote.js";
 import { LineBadge } from "../LineBadge.js";
 import { SectionHeading } from "../SectionHeading.js";
@@ -13,7 +12,7 @@ import { HourRow } from "./HourRow.js";
 import { TimetableLegend } from "./TimetableLegend.js";
 
 /** `timetable` is the result of `useTimetable`. */
-export function HourList({ timetable: { hours, legend, hasOneLine, nextAt }, dayName }) {
+export function HourList({ timetable: { hours, legend, hasOneLine, nextAt } }) {
   const { t } = useLocale();
   const listRef = useRef(null);
   const nextHourIndex = hours.findIndex((hour) =>
@@ -29,14 +28,7 @@ export function HourList({ timetable: { hours, legend, hasOneLine, nextAt }, day
     <>
       <SectionHeading
         title={t("common.scheduled")}
-        action={
-          <>
-            <AppText variant="label" color={COLORS.textSecondary}>
-              {dayName}
-            </AppText>
-            {hasOneLine && <LineBadge line={legend[0].line} isSmall />}
-          </>
-        }
+        action={hasOneLine && <LineBadge line={legend[0].line} isSmall />}
         style={styles.heading}
       />
       <FlashList

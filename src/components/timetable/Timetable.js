@@ -30,15 +30,14 @@ export function Timetable({ scope, serviceDay, onChangeDay, children }) {
   const dayName = isRunningDay
     ? formatServiceDay(t, serviceDay, { localDay: currentDay, currentDay })
     : formatShortDate(t, serviceDay);
-  const chosenAt =
-    isRunningDay && serviceDay === currentDay ? null : getInstant(timezone, { day: serviceDay, hour: 12 });
+  const chosenAt = isRunningDay ? null : getInstant(timezone, { day: serviceDay, hour: 12 });
   return (
     <>
       <ScrollView alwaysBounceVertical={false} style={styles.controls}>
         <ScreenControls>
           <ExpiryNote />
           <DateTimeField
-            hasTime={false}
+            dayName={dayName}
             chosenAt={chosenAt}
             onChange={(at) => onChangeDay(at === null ? runningDay : getLocalDay(timezone, at))}
           />
@@ -52,7 +51,6 @@ export function Timetable({ scope, serviceDay, onChangeDay, children }) {
         <HourList
           key={JSON.stringify([scope.stopId, scope.lineId, serviceDay, headsign])}
           timetable={timetable}
-          dayName={dayName}
         />
       ) : (
         <EmptyTimetable scope={scope} serviceDay={serviceDay} onChangeDay={onChangeDay} />
