@@ -1,5 +1,6 @@
 /** Builds the schedule's lines, services, headsigns and patterns, in an order that ignores row order. */
-import { compareIds, compareText } from "./cellValues.js";
+import { compareText } from "../utils/textOrder.js";
+import { compareIds } from "./cellValues.js";
 import { createIntegerArray } from "./integerArrays.js";
 
 /** Returns a Map from each member of the Set `values` to its index in sorted order. */

@@ -1,4 +1,6 @@
 /** Converts the text of CSV cells to values. */
+import { compareText } from "../utils/textOrder.js";
+import { isWebUrl } from "../utils/urls.js";
 
 // Sentinels that fit in an integer column beside times, which are never negative.
 export const BLANK_TIME = -1;
@@ -35,18 +37,12 @@ export function parseColor(text) {
 
 /** Returns `text` if it is an HTTP or HTTPS URL, or "". A feed must not be able to open other apps. */
 export function parseWebUrl(text) {
-  return /^https?:\/\/\S/i.test(text) ? text : "";
+  return isWebUrl(text) ? text : "";
 }
 
 /** Returns a copy of `text`. In V8 a substring retains the whole chunk that it was sliced from. */
 export function copyText(text) {
   return text.length < MIN_SLICED_LENGTH ? text : ` ${text}`.slice(1);
-}
-
-/** Orders by UTF-16 code unit, which is the same in every locale. */
-export function compareText(left, right) {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
 }
 
 export function compareIds(left, right) {

@@ -1,5 +1,5 @@
 /** Cooperative scheduling of one import: time slices, cancellation and progress. */
-import { AppError } from "../utils/AppError.js";
+import { throwIfCancelled } from "../utils/cancellation.js";
 
 // React Native fires a timer on the next frame, so shorter slices spend more of the import idle.
 const TIME_SLICE_MS = 40;
@@ -22,10 +22,6 @@ export function createImportTask({ signal, onProgress }) {
   let progress = 0;
   let reportedProgress = 0;
 
-  function throwIfAborted() {
-    if (signal?.aborted) throw new AppError("CANCELLED", "The import's signal was aborted");
-  }
-
   function isSliceExpired() {
     // The absolute value covers a clock that is set back.
     return Math.abs(Date.now() - sliceStartAt) >= TIME_SLICE_MS;
@@ -37,7 +33,7 @@ export function createImportTask({ signal, onProgress }) {
       await new Promise((resolve) => setTimeout(resolve, 0));
       sliceStartAt = Date.now();
     }
-    throwIfAborted();
+    throwIfCancelled(signal);
   }
 
   /** Calls the synchronous `visitValue(value, index)` for each element of the iterable `values`. */
@@ -71,7 +67,7 @@ export function createImportTask({ signal, onProgress }) {
   }
 
   function completeProgress() {
-    throwIfAborted();
+    throwIfCancelled(signal);
     onProgress?.(1);
   }
 

@@ -1,7 +1,8 @@
 /** Reads agency.txt and feed_info.txt. */
 import { IANAZone } from "luxon";
 import { parseDay } from "../utils/calendarDays.js";
-import { compareIds, compareText, isBlankRow, parseWebUrl } from "./cellValues.js";
+import { compareText } from "../utils/textOrder.js";
+import { compareIds, isBlankRow, parseWebUrl } from "./cellValues.js";
 import { createValueError } from "./importErrors.js";
 import { readRecords } from "./readTable.js";
 

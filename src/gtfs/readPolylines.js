@@ -1,6 +1,7 @@
 /** Reads shapes.txt into encoded polylines. */
 import polyline from "@mapbox/polyline";
-import { compareText, copyText, isBlankRow, parseCoordinate, parseNumber } from "./cellValues.js";
+import { compareText } from "../utils/textOrder.js";
+import { copyText, isBlankRow, parseCoordinate, parseNumber } from "./cellValues.js";
 import { createGroupedRows } from "./groupedRows.js";
 import { readTable } from "./readTable.js";
 

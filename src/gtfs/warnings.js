@@ -1,5 +1,6 @@
 /** Counts the data that an import skips, by warning code and file. */
-import { compareText, copyText } from "./cellValues.js";
+import { compareText } from "../utils/textOrder.js";
+import { copyText } from "./cellValues.js";
 import { truncateValue } from "./importErrors.js";
 
 const DESCRIPTIONS = {
