@@ -6,7 +6,6 @@
  * A plan is `{ walkItinerary, mainItineraries, moreItineraries, fallbackItinerary }`.
  */
 import { DEFAULT_WALKING_SPEED_MPS } from "../config/walking.js";
-import { findItineraries } from "../routing/findItineraries.js";
 import { EXTENDED_SEARCH, POSITION_WALK_M, STANDARD_SEARCH } from "../routing/searchPresets.js";
 import { listTransitLegs } from "../schedule/itineraryDetails.js";
 import { listServiceDays } from "../schedule/serviceDays.js";
@@ -15,14 +14,10 @@ import { getDistanceM, getWalkDurationSec } from "../utils/geo.js";
 import { getLocalDay } from "../utils/timeZones.js";
 import { resolveEndpoint } from "./plannerEndpoints.js";
 import { findRequestProblem } from "./plannerProblems.js";
-
-export { resolveEndpoint };
+import { getTimeSavingMs, runSearch } from "./plannerSearch.js";
 
 const MAIN_ITINERARY_LIMIT = 5;
 const MORE_ITINERARY_LIMIT = 3;
-/** The limit of the second attempt of a search whose first results included some that walk too far. */
-const RETRY_ITINERARY_LIMIT = 15;
-const MIN_TIME_SAVING_MS = 5 * MS_PER_MINUTE;
 const MAX_DIRECT_WALK_M = 1500;
 /** All boardings of an itinerary must lie in one window, so consecutive windows overlap by half. */
 const WINDOW_STEP_MS = (EXTENDED_SEARCH.windowSec * MS_PER_SECOND) / 2;
@@ -37,38 +32,6 @@ function getExtendedPreset(request) {
   return hasPositionEndpoint(request)
     ? { ...EXTENDED_SEARCH, endpointWalkM: POSITION_WALK_M }
     : EXTENDED_SEARCH;
-}
-
-/** Returns how much sooner `itinerary` arrives than `baseline` or, for "arriveBy", how much later it leaves. */
-function getTimeSavingMs({ timing }, itinerary, baseline) {
-  return timing === "arriveBy"
-    ? itinerary.departureAt - baseline.departureAt
-    : baseline.arrivalAt - itinerary.arrivalAt;
-}
-
-/** A landmark lies exactly at a stop, which gives a walk of 0 m. */
-function removeEmptyWalks(itinerary) {
-  return { ...itinerary, legs: itinerary.legs.filter((leg) => leg.type !== "walk" || leg.distanceM > 0) };
-}
-
-/** Returns up to `limit` itineraries that walk no farther than the direct walk. */
-function runSearch(schedule, request, preset, limit) {
-  const { origin, destination, modes, timing, at, walkingSpeedMps } = request;
-  const query = {
-    ...preset,
-    ...(origin.stop ? { fromStopId: origin.stop.id } : { fromPosition: origin.position }),
-    ...(destination.stop ? { toStopId: destination.stop.id } : { toPosition: destination.position }),
-    ...(timing === "arriveBy" ? { arriveBy: at } : { departAfter: at }),
-    modes,
-    walkingSpeedMps,
-  };
-  const directDistanceM = getDistanceM(origin.position, destination.position);
-  const isWithinWalkLimit = (itinerary) => itinerary.walkDistanceM <= directDistanceM;
-  let itineraries = findItineraries(schedule, { ...query, limit });
-  if (itineraries.length === limit && !itineraries.every(isWithinWalkLimit)) {
-    itineraries = findItineraries(schedule, { ...query, limit: RETRY_ITINERARY_LIMIT });
-  }
-  return itineraries.filter(isWithinWalkLimit).slice(0, limit).map(removeEmptyWalks);
 }
 
 function getWalkTimes({ timing, at }, durationMs) {
@@ -95,19 +58,8 @@ function createPlan(request, mainItineraries, moreItineraries = []) {
   return { ...EMPTY_PLAN, walkItinerary, mainItineraries, moreItineraries };
 }
 
-/**
- * From the opposite curb, the standard search often rides away and transfers to the very trip that stops across the
- * street. Crossing the street then saves no time, so a saved transfer counts as an improvement too.
- */
-function isImprovement(request, itinerary, baseline) {
-  const minSavingMs = itinerary.transferCount < baseline.transferCount ? 0 : MIN_TIME_SAVING_MS;
-  return getTimeSavingMs(request, itinerary, baseline) >= minSavingMs;
-}
-
 function findMoreItineraries(schedule, request, [baseline]) {
-  return runSearch(schedule, request, EXTENDED_SEARCH, MORE_ITINERARY_LIMIT).filter(
-    (itinerary) => !baseline || isImprovement(request, itinerary, baseline),
-  );
+  return runSearch(schedule, request, { preset: EXTENDED_SEARCH, limit: MORE_ITINERARY_LIMIT, baseline });
 }
 
 /**
@@ -130,7 +82,11 @@ function* searchDayWindows(schedule, request, firstWindowIndex) {
   const stepMs = isBackward ? -WINDOW_STEP_MS : WINDOW_STEP_MS;
   for (let at = request.at + firstWindowIndex * stepMs; isWindowInDay(at); at += stepMs) {
     yield EMPTY_PLAN;
-    const [itinerary] = runSearch(schedule, { ...request, at }, getExtendedPreset(request), 1);
+    const [itinerary] = runSearch(
+      schedule,
+      { ...request, at },
+      { preset: getExtendedPreset(request), limit: 1 },
+    );
     if (itinerary) return isItineraryInDay(itinerary) ? itinerary : null;
   }
   return null;
@@ -147,7 +103,7 @@ export function* searchPlan(schedule, request) {
   if (request.timing === "firstTrips") return yield* searchFirstTrips(schedule, request);
 
   const mainPreset = hasPositionEndpoint(request) ? getExtendedPreset(request) : STANDARD_SEARCH;
-  const mainItineraries = runSearch(schedule, request, mainPreset, MAIN_ITINERARY_LIMIT);
+  const mainItineraries = runSearch(schedule, request, { preset: mainPreset, limit: MAIN_ITINERARY_LIMIT });
   let plan = createPlan(request, mainItineraries);
   if (mainPreset === STANDARD_SEARCH) {
     // Without a ride to compare it with, the walk is not yet known to be faster.
@@ -159,7 +115,7 @@ export function* searchPlan(schedule, request) {
 }
 
 /** Returns the itinerary that the Route tab lists first, or null for an empty plan. */
-export function getFirstItinerary(plan) {
+function getFirstItinerary(plan) {
   return plan.walkItinerary ?? plan.mainItineraries[0] ?? plan.moreItineraries[0] ?? plan.fallbackItinerary;
 }
 

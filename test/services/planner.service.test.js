@@ -1,10 +1,6 @@
 // Tests how the planner combines the standard search, the extended search and the direct walk.
-import {
-  findNextItinerary,
-  findPlan,
-  resolveEndpoint,
-  searchPlan,
-} from "../../src/services/planner.service.js";
+import { findNextItinerary, findPlan, searchPlan } from "../../src/services/planner.service.js";
+import { resolveEndpoint } from "../../src/services/plannerEndpoints.js";
 import { findEmptyPlanReason, findRequestProblem } from "../../src/services/plannerProblems.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { formatLocalTime } from "../support/localTimes.js";
@@ -94,6 +90,31 @@ describe("main list and more ways to go", () => {
     });
   });
 
+  test("offers a saved transfer that ranks after 3 results with too small a time saving", async () => {
+    const trips = [
+      buildTrip("1", "A 08:01, SOUTH 08:02"),
+      buildTrip("2", "SOUTH 08:20, OPPOSITE 08:25, Z 09:00"),
+      buildTrip("3", "OPPOSITE 08:06, NORTH 08:14"),
+      buildTrip("4", "NORTH 08:16, Z 08:56"),
+      buildTrip("3", "OPPOSITE 08:07, NORTH 08:15"),
+      buildTrip("4", "NORTH 08:17, Z 08:57"),
+      buildTrip("3", "OPPOSITE 08:08, NORTH 08:16"),
+      buildTrip("4", "NORTH 08:18, Z 08:58"),
+    ];
+
+    const plan = await planFeed({ stops: [...stops, ...buildStops({ NORTH: 2000 })], trips });
+
+    expect(plan.moreItineraries).toEqual(["walk 2 arrives 01-11 09:00"]);
+  });
+
+  test("excludes an arrival within the minute after the arriveBy deadline", async () => {
+    const trips = [buildTrip("1", "A 07:00, Z 08:00:00"), buildTrip("2", "A 07:30, Z 08:00:01")];
+
+    expect(await planFeed({ trips }, { timing: "arriveBy" })).toEqual({
+      mainItineraries: ["1 arrives 01-11 08:00"],
+    });
+  });
+
   test("compares departures for arriveBy", async () => {
     const trips = [buildTrip("1", "A 07:00, Z 07:30"), buildTrip("2", "OPPOSITE 07:20, Z 07:50")];
 
@@ -153,6 +174,21 @@ describe("direct walk", () => {
     };
 
     expect(await planFeed(feed)).toEqual({ walkItinerary: ["walk arrives 01-11 08:07"] });
+  });
+
+  test("keeps a ride that only one which walks farther dominates", async () => {
+    const feed = {
+      stops: buildStops({ SOUTH: -790, A: 0, Z: 1550, NORTH: 2340 }),
+      trips: [
+        buildTrip("1", "SOUTH 08:25, NORTH 08:30"),
+        buildTrip("2", "A 08:10, Z 08:50"),
+        buildTrip("3", "A 09:10, Z 09:50"),
+      ],
+    };
+
+    expect(await planFeed(feed, { currentPosition: buildPosition(0) })).toEqual({
+      mainItineraries: ["2 arrives 01-11 08:50", "3 arrives 01-11 09:50"],
+    });
   });
 });
 
