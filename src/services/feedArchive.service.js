@@ -8,7 +8,7 @@ import { AppError } from "../utils/AppError.js";
 import { downloadFile } from "./download.service.js";
 import { readFeedFile } from "./feedFile.service.js";
 import { confirmValidators } from "./feedValidators.service.js";
-import { assertFreeSpace, discardPath } from "./files.service.js";
+import { assertFreeSpace, discardPath, runWithFile } from "./files.service.js";
 
 const DOWNLOAD_END_PERCENT = 30;
 const IMPORT_END_PERCENT = 98;
@@ -23,13 +23,8 @@ async function copyPickedFile({ adapters: { fileSystem } }, { uri, byteCount }, 
 }
 
 /** Reads only the zip's central directory. */
-async function readContentHash(context, path) {
-  const file = await context.adapters.fileSystem.openFile(path);
-  try {
-    return getContentHash(findFeedEntries(readZipEntries(file)));
-  } finally {
-    file.close();
-  }
+function readContentHash(context, path) {
+  return runWithFile(context, path, (file) => getContentHash(findFeedEntries(readZipEntries(file))));
 }
 
 /**

@@ -1,4 +1,4 @@
-/** Free-space checks and clean-up in the app's data directory. */
+/** File handles, free-space checks and clean-up in the app's data directory. */
 import { AppError } from "../utils/AppError.js";
 
 /** Space that a download leaves free, so that the schedule database and rider data can still be written. */
@@ -9,6 +9,16 @@ export function assertFreeSpace(freeBytes, byteCount) {
   const requiredBytes = byteCount + RESERVED_BYTES;
   if (freeBytes < requiredBytes) {
     throw new AppError("DISK_FULL", `${requiredBytes} bytes are required, ${freeBytes} are free`);
+  }
+}
+
+/** Opens `path`, returns the result of `readFile(file)` and closes the handle. */
+export async function runWithFile(context, path, readFile) {
+  const file = await context.adapters.fileSystem.openFile(path);
+  try {
+    return await readFile(file);
+  } finally {
+    file.close();
   }
 }
 

@@ -5,7 +5,7 @@ import { detectMediaType, findMapLink, SIGNATURE_BYTE_COUNT } from "../maps/mapS
 import { AppError } from "../utils/AppError.js";
 import { throwIfCancelled } from "../utils/cancellation.js";
 import { downloadFile } from "./download.service.js";
-import { discardPath } from "./files.service.js";
+import { discardPath, runWithFile } from "./files.service.js";
 import { sendRequest } from "./http.service.js";
 import { toStorageError } from "./storageErrors.js";
 import { getMapPaths } from "./systemMaps.service.js";
@@ -13,15 +13,12 @@ import { getMapPaths } from "./systemMaps.service.js";
 /** A server answers a URL that is gone with an error status or with a web page. */
 const MOVED_MAP_ERROR_CODES = ["REQUEST_FAILED", "INVALID_MAP"];
 
-async function inspectSourceFile(context, path) {
-  const file = await context.adapters.fileSystem.openFile(path);
-  try {
+function inspectSourceFile(context, path) {
+  return runWithFile(context, path, (file) => {
     const mediaType = detectMediaType(file.readBytes(0, Math.min(file.byteCount, SIGNATURE_BYTE_COUNT)));
     if (!mediaType) throw new AppError("INVALID_MAP", `${path} has no PDF, PNG or JPEG signature`);
     return { mediaType, byteCount: file.byteCount };
-  } finally {
-    file.close();
-  }
+  });
 }
 
 async function downloadMapFromUrl(context, url, { systemId, asset, signal, onProgress }) {

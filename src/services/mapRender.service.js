@@ -5,7 +5,7 @@ import { getPageSize, listRenderBlocks } from "../maps/tiles.js";
 import { findMap } from "../store/maps.store.js";
 import { AppError } from "../utils/AppError.js";
 import { throwIfCancelled } from "../utils/cancellation.js";
-import { assertFreeSpace, discardPath } from "./files.service.js";
+import { assertFreeSpace, discardPath, runWithFile } from "./files.service.js";
 import { toStorageError } from "./storageErrors.js";
 import { getMapPaths, getTilePath } from "./systemMaps.service.js";
 
@@ -14,15 +14,10 @@ const CHUNK_BYTES = 192 * 1024;
 /** The size of all levels of a dense map, for each full-resolution pixel. */
 const ESTIMATED_BYTES_PER_PIXEL = 0.25;
 
-async function sendSourceFile(context, channel, path) {
-  const file = await context.adapters.fileSystem.openFile(path);
-  try {
-    for (let offset = 0; offset < file.byteCount; offset += CHUNK_BYTES) {
-      const bytes = file.readBytes(offset, Math.min(CHUNK_BYTES, file.byteCount - offset));
-      await channel.callMethod("appendChunk", { base64: toBase64(bytes) });
-    }
-  } finally {
-    file.close();
+async function sendFile(channel, file) {
+  for (let offset = 0; offset < file.byteCount; offset += CHUNK_BYTES) {
+    const bytes = file.readBytes(offset, Math.min(CHUNK_BYTES, file.byteCount - offset));
+    await channel.callMethod("appendChunk", { base64: toBase64(bytes) });
   }
 }
 
@@ -77,7 +72,7 @@ export async function renderMap(context, map, { channel, signal, onProgress }) {
   const { fileSystem } = context.adapters;
   const { sourcePath, tileDirectory } = getMapPaths(map.id);
   try {
-    await sendSourceFile(context, channel, sourcePath);
+    await runWithFile(context, sourcePath, (file) => sendFile(channel, file));
     const sourcePages = await channel.callMethod("openDocument", { mediaType: map.mediaType });
     assertPageLimits(sourcePages);
     const pages = sourcePages.map(getPageSize);
