@@ -1,23 +1,16 @@
 import { spawnSync } from "node:child_process";
-import { readdirSync, writeFileSync } from "node:fs";
-import { join, resolve } from "node:path";
+import { readdirSync, readFileSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
 import { buildFeedZip } from "../support/feedBuilder.js";
+import { buildLineTrip } from "../support/lineTrips.js";
 import { createTemporaryDirectory } from "../support/temporaryDirectory.js";
 
-const FEED = {
-  trips: [
-    {
-      stopTimes: [
-        ["A", "08:00"],
-        ["B", "08:10"],
-      ],
-    },
-  ],
-};
+const CLI_PATH = join(__dirname, "../../dev/cli/index.js");
+const FEED = { trips: [buildLineTrip("AB", "08:00")] };
 const QUERY = { type: "departures", stopId: "A", mode: "bus", departAfter: "2027-01-11T07:00:00-10:00" };
 
 function runCli(cliArguments, input) {
-  const { status, stdout } = spawnSync(process.execPath, [resolve("dev/cli/index.js"), ...cliArguments], {
+  const { status, stdout } = spawnSync(process.execPath, [CLI_PATH, ...cliArguments], {
     input,
     encoding: "utf8",
   });
@@ -54,6 +47,24 @@ test("a rejected import keeps the existing database", () => {
   importFeed("not a zip", directory);
 
   expect(runQuery(directory, QUERY).results).toMatchObject([{ departureAt: "2027-01-11T18:00:00.000Z" }]);
+});
+
+test("a second import replaces the database", () => {
+  const { directory } = importFeed(buildFeedZip(FEED));
+
+  importFeed(buildFeedZip({ trips: [buildLineTrip("AB", "09:00")] }), directory);
+
+  expect(runQuery(directory, QUERY).results).toMatchObject([{ departureAt: "2027-01-11T19:00:00.000Z" }]);
+});
+
+test("import does not replace a file that is not a database", () => {
+  const directory = createTemporaryDirectory();
+  writeFileSync(join(directory, "feed.db"), "another feed");
+
+  const { output } = importFeed(buildFeedZip(FEED), directory);
+
+  expect(output.code).toBe("INVALID_OUTPUT");
+  expect(readFileSync(join(directory, "feed.db"), "utf8")).toBe("another feed");
 });
 
 test.each([
