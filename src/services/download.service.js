@@ -1,11 +1,9 @@
 /** Downloads a file with a stall timeout, a size limit, a free-space check and clean-up. */
 import { STALL_TIMEOUT_MS } from "../config/timeouts.js";
-import { AppError } from "../utils/AppError.js";
-import { createCancelledError, throwIfCancelled } from "../utils/cancellation.js";
 import { assertFreeSpace, discardPath } from "./files.service.js";
-import { startForegroundTimer } from "./foregroundTimer.js";
-import { assertOnline, toNetworkError } from "./networkErrors.js";
+import { assertOnline, createSizeLimitError, toNetworkError } from "./networkErrors.js";
 import { isDiskFullError, toStorageError } from "./storageErrors.js";
+import { runWithTimeout } from "./timeouts.js";
 
 /** With no Content-Length, progress approaches 1 and passes one half at this byte count. */
 const UNKNOWN_SIZE_MIDPOINT_BYTES = 4_000_000;
@@ -15,64 +13,29 @@ function getFraction({ receivedBytes, totalBytes }) {
   return receivedBytes / (receivedBytes + UNKNOWN_SIZE_MIDPOINT_BYTES);
 }
 
-/** Rejects at the first fault without waiting for the downloader, which may never settle after an abort. */
-async function transferFile(context, { url, path, maxBytes, freeBytes, signal, onProgress }) {
-  const controller = new AbortController();
-  let rejectTransfer;
-  const failure = new Promise((_resolve, reject) => (rejectTransfer = reject));
+async function transferFile(context, { url, path, maxBytes, freeBytes, onProgress }, task) {
+  const { signal, abortTask, restartTimer } = task;
   let previousBytes = 0;
 
-  function abortTransfer(error) {
-    rejectTransfer(error);
-    controller.abort();
-  }
-
-  function handleCancel() {
-    abortTransfer(createCancelledError());
-  }
-
   function handleProgress(progress) {
-    if (controller.signal.aborted) return;
+    if (signal.aborted) return;
     try {
       const byteCount = Math.max(progress.receivedBytes, progress.totalBytes);
-      if (byteCount > maxBytes) {
-        throw new AppError(
-          "LIMIT_EXCEEDED",
-          `${url} has ${byteCount} bytes or more; maxBytes is ${maxBytes}`,
-        );
-      }
+      if (byteCount > maxBytes) throw createSizeLimitError(url, byteCount, maxBytes);
       assertFreeSpace(freeBytes, byteCount);
-      if (progress.receivedBytes !== previousBytes) stallTimer.restart();
+      if (progress.receivedBytes !== previousBytes) restartTimer();
       previousBytes = progress.receivedBytes;
       onProgress?.(getFraction(progress));
     } catch (error) {
-      abortTransfer(error);
+      abortTask(error);
     }
   }
 
-  async function runDownloader() {
-    try {
-      await context.adapters.downloader.downloadFile({
-        url,
-        path,
-        signal: controller.signal,
-        onProgress: handleProgress,
-      });
-    } finally {
-      // An aborted downloader can still write to `path` after the caller has deleted it.
-      if (controller.signal.aborted) await discardPath(context, path);
-    }
-  }
-
-  const stallTimer = startForegroundTimer(context, STALL_TIMEOUT_MS, () =>
-    abortTransfer(new AppError("TIMEOUT", `${url} sent no data for ${STALL_TIMEOUT_MS} ms`)),
-  );
-  signal?.addEventListener("abort", handleCancel);
   try {
-    await Promise.race([failure, runDownloader()]);
+    await context.adapters.downloader.downloadFile({ url, path, signal, onProgress: handleProgress });
   } finally {
-    stallTimer.stop();
-    signal?.removeEventListener("abort", handleCancel);
+    // An aborted downloader can still write to `path` after the caller has deleted it.
+    if (signal.aborted) await discardPath(context, path);
   }
 }
 
@@ -84,9 +47,11 @@ export async function downloadFile(context, { url, path, maxBytes, signal, onPro
   assertOnline(context, url);
   const freeBytes = await context.adapters.fileSystem.getFreeBytes();
   assertFreeSpace(freeBytes, 0);
-  throwIfCancelled(signal);
+  const options = { taskName: `download of ${url}`, timeoutMs: STALL_TIMEOUT_MS, signal };
   try {
-    await transferFile(context, { url, path, maxBytes, freeBytes, signal, onProgress });
+    await runWithTimeout(context, options, (task) =>
+      transferFile(context, { url, path, maxBytes, freeBytes, onProgress }, task),
+    );
   } catch (error) {
     await discardPath(context, path);
     throw isDiskFullError(error) ? toStorageError(error) : toNetworkError(context, url, error);

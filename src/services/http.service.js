@@ -1,56 +1,32 @@
 /** HTTP requests for small replies, with a timeout and a size limit. */
-import { AppError } from "../utils/AppError.js";
-import { createCancelledError, throwIfCancelled } from "../utils/cancellation.js";
-import { startForegroundTimer } from "./foregroundTimer.js";
-import { assertOnline, toNetworkError } from "./networkErrors.js";
+import { assertOnline, createSizeLimitError, toNetworkError } from "./networkErrors.js";
+import { runWithTimeout } from "./timeouts.js";
 
 /**
  * Sends one request and returns `{ status, headers, bytes }`. Options other than the named ones go to axios. It
  * throws OFFLINE, REQUEST_FAILED (with `details.status`, if a reply came), TIMEOUT, LIMIT_EXCEEDED or CANCELLED.
  */
 export async function sendRequest(context, { url, timeoutMs, maxBytes, signal, ...axiosOptions }) {
-  assertOnline(context, url);
-  throwIfCancelled(signal);
-  const controller = new AbortController();
-  // React Native's AbortSignal has no `reason`.
-  let abortError = null;
-
-  function abortRequest(error) {
-    abortError ??= error;
-    controller.abort();
-  }
-
-  function handleCancel() {
-    abortRequest(createCancelledError());
-  }
-
-  // axios enforces `maxContentLength` only under Node.
-  function checkByteCount(byteCount) {
-    if (byteCount > maxBytes) {
-      abortRequest(new AppError("LIMIT_EXCEEDED", `${url} sent ${byteCount} bytes; maxBytes is ${maxBytes}`));
-    }
-  }
-
-  const timer = startForegroundTimer(context, timeoutMs, () =>
-    abortRequest(new AppError("TIMEOUT", `${url} did not reply within ${timeoutMs} ms`)),
-  );
-  signal?.addEventListener("abort", handleCancel);
-  try {
+  async function runRequest(task) {
     const { status, headers, data } = await context.adapters.http.request({
       ...axiosOptions,
       url,
       responseType: "arraybuffer",
-      signal: controller.signal,
-      onDownloadProgress: ({ loaded }) => checkByteCount(loaded),
+      signal: task.signal,
+      // axios enforces `maxContentLength` only under Node.
+      onDownloadProgress({ loaded }) {
+        if (loaded > maxBytes) task.abortTask(createSizeLimitError(url, loaded, maxBytes));
+      },
     });
     const bytes = new Uint8Array(data);
-    checkByteCount(bytes.length);
-    if (abortError) throw abortError;
+    if (bytes.length > maxBytes) throw createSizeLimitError(url, bytes.length, maxBytes);
     return { status, headers, bytes };
+  }
+
+  assertOnline(context, url);
+  try {
+    return await runWithTimeout(context, { taskName: `request for ${url}`, timeoutMs, signal }, runRequest);
   } catch (error) {
-    throw abortError ?? toNetworkError(context, url, error);
-  } finally {
-    timer.stop();
-    signal?.removeEventListener("abort", handleCancel);
+    throw toNetworkError(context, url, error);
   }
 }

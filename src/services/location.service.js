@@ -1,21 +1,14 @@
 /** One location fix. The position stays on the device. */
 import { LOCATION_TIMEOUT_MS } from "../config/timeouts.js";
 import { AppError } from "../utils/AppError.js";
-import { startForegroundTimer } from "./foregroundTimer.js";
+import { runWithTimeout } from "./timeouts.js";
 
 async function readPosition(context) {
-  let timer;
-  const timeout = new Promise((_resolve, reject) => {
-    timer = startForegroundTimer(context, LOCATION_TIMEOUT_MS, () =>
-      reject(new Error(`timeout after ${LOCATION_TIMEOUT_MS} ms`)),
-    );
-  });
+  const options = { taskName: "getPosition", timeoutMs: LOCATION_TIMEOUT_MS };
   try {
-    return await Promise.race([context.adapters.location.getPosition(), timeout]);
+    return await runWithTimeout(context, options, () => context.adapters.location.getPosition());
   } catch (error) {
     throw new AppError("LOCATION_UNAVAILABLE", `no location fix: ${error.message}`, { cause: error });
-  } finally {
-    timer.stop();
   }
 }
 

@@ -8,6 +8,10 @@ export function assertOnline(context, url) {
   }
 }
 
+export function createSizeLimitError(url, byteCount, maxBytes) {
+  return new AppError("LIMIT_EXCEEDED", `${url} has ${byteCount} bytes or more; maxBytes is ${maxBytes}`);
+}
+
 /** Returns `error` if it is an AppError, and otherwise OFFLINE or REQUEST_FAILED with it as the cause. */
 export function toNetworkError(context, url, error) {
   if (error instanceof AppError) return error;

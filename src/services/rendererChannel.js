@@ -5,7 +5,7 @@
 import { MAP_RENDER_TIMEOUT_MS } from "../config/mapLimits.js";
 import { AppError } from "../utils/AppError.js";
 import { createCancelledError } from "../utils/cancellation.js";
-import { startForegroundTimer } from "./foregroundTimer.js";
+import { startForegroundTimer } from "./timeouts.js";
 
 /**
  * The web view is connected through `attachView`, `handleMessage` and `handleFailure`. After a failure, a timeout
@@ -38,11 +38,11 @@ export function createRendererChannel(context, signal) {
 
   async function waitForReply() {
     if (!closingError && lastReply?.id !== lastRequestId) {
-      const timer = startForegroundTimer(context, MAP_RENDER_TIMEOUT_MS, () =>
+      const { stopTimer } = startForegroundTimer(context, MAP_RENDER_TIMEOUT_MS, () =>
         handleFailure(`no reply within ${MAP_RENDER_TIMEOUT_MS} ms`),
       );
       await new Promise((resolve) => (notifyChange = resolve));
-      timer.stop();
+      stopTimer();
     }
     if (closingError) throw closingError;
     return lastReply.result;

@@ -45,6 +45,23 @@ test("a stall of 30 s fails and leaves no file", async () => {
   expect(await listFilePaths(adapters.fileSystem)).toEqual([]);
 });
 
+test.each([
+  ["new bytes restart", 2, "COMPLETE"],
+  ["a repeated byte count does not restart", 1, "TIMEOUT"],
+])("%s the stall timeout", async (_title, secondByteCount, expectedResult) => {
+  const adapters = createTestAdapters();
+  adapters.downloader.downloadFile = async ({ onProgress }) => {
+    for (const receivedBytes of [1, secondByteCount]) {
+      onProgress({ receivedBytes, totalBytes: 2 });
+      adapters.clock.advanceBy(20_000);
+    }
+  };
+
+  const { result } = await startDownload({}, { adapters });
+
+  expect(await result).toBe(expectedResult);
+});
+
 test("time in the background is not a stall", async () => {
   const { adapters, result, resumeResponse } = await startStalledDownload();
 

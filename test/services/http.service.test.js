@@ -3,9 +3,14 @@ import { sendRequest } from "../../src/services/http.service.js";
 import { createTestAdapters } from "../support/testAdapters.js";
 import { startTestServer } from "../support/testServer.js";
 
-async function requestRoute(route, adapters = createTestAdapters()) {
+async function requestRoute(route, adapters = createTestAdapters(), signal) {
   const server = await startTestServer({ "/": route });
-  return sendRequest(createAppContext(adapters), { url: server.getUrl("/"), timeoutMs: 8000, maxBytes: 4 });
+  return sendRequest(createAppContext(adapters), {
+    url: server.getUrl("/"),
+    timeoutMs: 8000,
+    maxBytes: 4,
+    signal,
+  });
 }
 
 test("returns the reply's bytes", async () => {
@@ -33,6 +38,14 @@ test("a server that does not reply within timeoutMs is a timeout", async () => {
   await expect(requestRoute(() => adapters.clock.advanceBy(8000), adapters)).rejects.toMatchObject({
     code: "TIMEOUT",
   });
+});
+
+test("an abort during the request is a cancellation", async () => {
+  const controller = new AbortController();
+
+  const request = requestRoute(() => controller.abort(), createTestAdapters(), controller.signal);
+
+  await expect(request).rejects.toMatchObject({ code: "CANCELLED" });
 });
 
 test("an offline device fails at once", async () => {
