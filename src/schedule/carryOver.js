@@ -2,7 +2,7 @@
  * Copies the last service day of a replaced schedule into its successor. That day's trips run past midnight, and a
  * feed that starts on the next day does not have them. The whole day is copied, so that its first trip stays right.
  */
-import { appendItem, createListMerger, ID_PREFIX, memoizeByIndex } from "./listMerger.js";
+import { appendItem, createListMerger, memoizeByIndex } from "./listMerger.js";
 
 /** Returns the typed array `column` followed by the integers `values`, in 32 bits if they do not fit its type. */
 function extendColumn(column, values) {
@@ -93,7 +93,6 @@ function mergeProfiles({ profiles }, oldSchedule, groups) {
 function mergeTrips({ trips, patterns }, oldTrips, groups, { merger, profileStarts, getShapeIndex }) {
   const oldIndexes = groups.flatMap((group) => group.oldTripIndexes);
   const tripIndexes = new Map(oldIndexes.map((oldIndex, index) => [oldIndex, trips.ids.length + index]));
-  const usedIds = new Set(trips.ids);
   const patternIndexes = groups.flatMap((group, index) =>
     group.oldTripIndexes.map(() => patterns.length + index),
   );
@@ -101,7 +100,7 @@ function mergeTrips({ trips, patterns }, oldTrips, groups, { merger, profileStar
   const mergeColumn = (name, convertValue = (value) => value) =>
     extendColumn(trips[name], listValues(name).map(convertValue));
   return {
-    ids: trips.ids.concat(listValues("ids").map((id) => (usedIds.has(id) ? ID_PREFIX + id : id))),
+    ids: trips.ids.concat(listValues("ids")),
     patternIndexes: extendColumn(trips.patternIndexes, patternIndexes),
     serviceIndexes: mergeColumn("serviceIndexes", merger.getServiceIndex),
     startSecs: mergeColumn("startSecs"),
@@ -129,6 +128,10 @@ export function carryOverServiceDays(schedule, { oldSchedule, serviceDays, shape
   const patterns = mergePatterns(schedule, groups, merger);
   const { profiles, profileStarts } = mergeProfiles(schedule, oldSchedule, groups);
   const trips = mergeTrips(schedule, oldSchedule.trips, groups, { merger, profileStarts, getShapeIndex });
+  const transferRules = schedule.transferRules.concat(merger.listAppendedTransferRules());
   const feed = { ...schedule.feed, firstServiceDay: Math.min(...serviceDays) };
-  return { schedule: { ...schedule, ...merger.lists, feed, patterns, trips, profiles }, oldShapeIndexes };
+  return {
+    schedule: { ...schedule, ...merger.lists, feed, patterns, trips, profiles, transferRules },
+    oldShapeIndexes,
+  };
 }

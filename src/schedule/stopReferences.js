@@ -28,14 +28,14 @@ export function createStopReference({ id, code, name, lat, lon }) {
 /**
  * Returns the root stop with the reference's id, else the nearest with its code, else null. Either must be within
  * 500 m of the saved position. The name is never matched, because the opposite curb often has the same one.
- * A match that passes `isServed` precedes one that does not, because a feed can hold a stop and its replacement.
+ * A match that passes `isPreferred` precedes one that does not, because a feed can hold a stop and its replacement.
  */
-export function resolveStopReference(schedule, reference, isServed = () => true) {
+export function resolveStopReference(schedule, reference, isPreferred = () => true) {
   const codeMatches = (getStopsByCode(schedule).get(reference.code) ?? [])
     .map((stop) => schedule.stops[stop.rootIndex])
     .sort((left, right) => getDistanceM(reference, left) - getDistanceM(reference, right));
   const matches = [findRootStop(schedule, reference.id), ...codeMatches].filter(
     (stop) => stop && getDistanceM(reference, stop) <= MAX_MOVE_DISTANCE_M,
   );
-  return matches.find(isServed) ?? matches[0] ?? null;
+  return matches.find(isPreferred) ?? matches[0] ?? null;
 }

@@ -22,12 +22,13 @@ export function findTripIndex(
   { tripId, startSec, serviceDay, stopPosition = null, stopId = null },
 ) {
   const { trips, services, stops } = schedule;
+  if (serviceDay === null) return -1;
+  // The trips of a frequency template share an id, and so do a carried trip and its successor in the new feed.
+  const isMatch = (index) =>
+    trips.startSecs[index] === startSec && isServiceActive(services[trips.serviceIndexes[index]], serviceDay);
   let tripIndex = trips.ids.indexOf(tripId);
-  while (tripIndex >= 0 && trips.startSecs[tripIndex] !== startSec) {
-    tripIndex = trips.ids.indexOf(tripId, tripIndex + 1);
-  }
-  if (tripIndex < 0 || serviceDay === null) return -1;
-  if (!isServiceActive(services[trips.serviceIndexes[tripIndex]], serviceDay)) return -1;
+  while (tripIndex >= 0 && !isMatch(tripIndex)) tripIndex = trips.ids.indexOf(tripId, tripIndex + 1);
+  if (tripIndex < 0) return -1;
   if (stopPosition === null && stopId === null) return tripIndex;
   return stops[getTripPattern(schedule, tripIndex).stopIndexes[stopPosition]]?.id === stopId ? tripIndex : -1;
 }
