@@ -2,7 +2,14 @@
 import { getOrCreate, memoizeByObject } from "../utils/collections.js";
 import { compareText } from "../utils/textOrder.js";
 import { getListedStopMask } from "./listings.js";
-import { createSearchKey, foldWords, hasAllTerms, hasTermsInOrder, parseSearchTerms } from "./textSearch.js";
+import {
+  createCodeKey,
+  createSearchKey,
+  foldWords,
+  hasAllTerms,
+  hasTermsInOrder,
+  parseSearchTerms,
+} from "./textSearch.js";
 
 function foldToken(token) {
   const words = foldWords(token);
@@ -37,7 +44,7 @@ const getSortedNames = memoizeByObject(({ stops }) => {
 function collectCodeKeys(stops) {
   const codeKeysByRootIndex = new Map();
   for (const { code, rootIndex } of stops) {
-    if (code) getOrCreate(codeKeysByRootIndex, rootIndex, () => []).push(createSearchKey(foldWords(code)));
+    if (code) getOrCreate(codeKeysByRootIndex, rootIndex, () => []).push(createCodeKey(foldWords(code)));
   }
   return codeKeysByRootIndex;
 }
@@ -66,7 +73,7 @@ export function listStops(schedule, { mode, day }) {
 export function searchStops(schedule, { searchText, mode, day }) {
   const terms = parseSearchTerms(searchText);
   if (terms.length === 0) return [];
-  const typedCodeKey = createSearchKey(foldWords(searchText));
+  const typedCodeKey = createCodeKey(foldWords(searchText));
   const listedMask = getListedStopMask(schedule, { mode, day });
   const codeMatches = [];
   const orderedMatches = [];

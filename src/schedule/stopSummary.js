@@ -6,17 +6,29 @@ import { listStopVisits } from "./lookup.js";
 /** Below this length, the mean of the unit bearing vectors shows that vehicles leave in opposing directions. */
 const MIN_MEAN_VECTOR_LENGTH = 0.8;
 
-function findCompassPoint({ stops }, visits) {
+/** Returns the bearing to the next stop, else from the previous one, else null. */
+function findTravelBearing({ stops }, { pattern: { stopIndexes }, stopPosition }) {
+  const stop = stops[stopIndexes[stopPosition]];
+  // Some feeds give a layover two stop times at one position, and there is no bearing between those.
+  const hasOtherPosition = (other) => other && (other.lat !== stop.lat || other.lon !== stop.lon);
+  const nextStop = stops[stopIndexes[stopPosition + 1]];
+  if (hasOtherPosition(nextStop)) return getBearing(stop, nextStop);
+  const previousStop = stops[stopIndexes[stopPosition - 1]];
+  return hasOtherPosition(previousStop) ? getBearing(previousStop, stop) : null;
+}
+
+function findCompassPoint(schedule, visits) {
   let east = 0;
   let north = 0;
-  for (const { pattern, stopPosition } of visits) {
-    const { stopIndexes } = pattern;
-    const fromPosition = Math.min(stopPosition, stopIndexes.length - 2);
-    const bearing = getBearing(stops[stopIndexes[fromPosition]], stops[stopIndexes[fromPosition + 1]]);
+  let bearingCount = 0;
+  for (const visit of visits) {
+    const bearing = findTravelBearing(schedule, visit);
+    if (bearing === null) continue;
     east += Math.sin(bearing);
     north += Math.cos(bearing);
+    bearingCount++;
   }
-  const hasOneDirection = Math.hypot(east, north) > MIN_MEAN_VECTOR_LENGTH * visits.length;
+  const hasOneDirection = Math.hypot(east, north) > MIN_MEAN_VECTOR_LENGTH * bearingCount;
   return hasOneDirection ? getCompassPoint(Math.atan2(east, north)) : null;
 }
 

@@ -62,6 +62,11 @@ export function createSearchKey(words) {
   return searchKey;
 }
 
+/** Like `createSearchKey`, but without synonyms: the "S" of a stop code does not mean "south". */
+export function createCodeKey(words) {
+  return SPELLING_START + words.join(WORD_END + SPELLING_START) + WORD_END;
+}
+
 /** Returns the terms that a search key must contain to match `searchText`. */
 export function parseSearchTerms(searchText) {
   const words = foldWords(searchText);

@@ -50,6 +50,17 @@ describe("searchStops", () => {
     expect(await searchNames(stops, "983")).toEqual(["HOTEL ST + BISHOP ST", "983 KING"]);
   });
 
+  test("finds a stop whose code is a connecting word", async () => {
+    expect(await searchNames(["ATKINSON DR", { name: "KING ST", code: "AT" }], "at")).toEqual([
+      "KING ST",
+      "ATKINSON DR",
+    ]);
+  });
+
+  test("does not apply street synonyms to a code", async () => {
+    expect(await searchNames([{ name: "KING ST", code: "S-12" }], "south")).toEqual([]);
+  });
+
   test("ranks the typed word order before other orders", async () => {
     expect(await searchNames(["BISHOP + KING", "KING ST + BISHOP ST"], "king bishop")).toEqual([
       "KING ST + BISHOP ST",

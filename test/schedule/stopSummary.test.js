@@ -1,6 +1,7 @@
 import { getStopSummary } from "../../src/schedule/stopSummary.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { buildSchedule } from "../support/feedBuilder.js";
+import { buildLineTrip } from "../support/lineTrips.js";
 import { createTrip } from "./tripFixtures.js";
 
 const QUERY = { stopId: "A", mode: "bus", day: parseDay("2027-01-11") };
@@ -51,3 +52,19 @@ test("gives no direction for a stop that is served both ways", async () => {
 
   expect(getStopSummary(schedule, QUERY).compassPoint).toBeNull();
 });
+
+test.each([
+  ["first", "AAB", "west"],
+  ["last", "BAA", "east"],
+])(
+  "gives the direction of a %s stop that has two stop times in a row",
+  async (_end, stopIds, expectedPoint) => {
+    const stops = [
+      { id: "A", lat: 21.3, lon: -157.85 },
+      { id: "B", lat: 21.3, lon: -157.86 },
+    ];
+    const schedule = await buildSchedule({ stops, trips: [buildLineTrip(stopIds)] });
+
+    expect(getStopSummary(schedule, QUERY).compassPoint).toBe(expectedPoint);
+  },
+);
