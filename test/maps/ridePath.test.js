@@ -2,6 +2,7 @@
 import { getProjection } from "../../src/maps/projection.js";
 import { buildRidePath, cutShape } from "../../src/maps/ridePath.js";
 import { buildSchedule } from "../support/feedBuilder.js";
+import { buildLineTrip } from "../support/lineTrips.js";
 
 function parsePoints(text) {
   return text.split(" ").map((pair) => {
@@ -73,4 +74,29 @@ test("without a shape, a ride runs from stop to stop", async () => {
 
   const positions = points.map(getProjection(schedule).unprojectPoint);
   expect(positions.map(({ lat }) => lat.toFixed(3))).toEqual(["21.309", "21.318"]);
+});
+
+describe("a ride across the antimeridian", () => {
+  const FEED = {
+    stops: [
+      { id: "A", lat: -16.8, lon: 179.995 },
+      { id: "B", lat: -16.8, lon: -179.995 },
+    ],
+    trips: [buildLineTrip("AB")],
+  };
+
+  test("has its true length", async () => {
+    const { points } = buildRidePath(await buildSchedule(FEED), { tripIndex: 0 });
+
+    expect(Math.round(points[1].x - points[0].x)).toBe(1064);
+  });
+
+  test("converts back to the longitudes of its stops", async () => {
+    const schedule = await buildSchedule(FEED);
+
+    const { points } = buildRidePath(schedule, { tripIndex: 0 });
+
+    const positions = points.map(getProjection(schedule).unprojectPoint);
+    expect(positions.map(({ lon }) => lon.toFixed(3))).toEqual(["179.995", "-179.995"]);
+  });
 });
