@@ -21,11 +21,13 @@ function getDashPattern() {
 }
 
 export function StreetMap({ southWest, northEast, pins, paths }) {
+  // Across the antimeridian, northEast.lon is less than southWest.lon.
+  const longitudeDelta = (northEast.lon - southWest.lon + 360) % 360;
   const region = {
     latitude: (southWest.lat + northEast.lat) / 2,
-    longitude: (southWest.lon + northEast.lon) / 2,
+    longitude: ((southWest.lon + longitudeDelta / 2 + 180) % 360) - 180,
     latitudeDelta: northEast.lat - southWest.lat,
-    longitudeDelta: northEast.lon - southWest.lon,
+    longitudeDelta,
   };
   // On Android an inserted child overwrites the record of the child at its index, which then cannot be removed.
   // The map therefore remounts when its set of children changes.

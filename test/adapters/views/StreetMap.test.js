@@ -59,3 +59,19 @@ test.each([
 
   expect(screen.UNSAFE_getByType("Polyline").props.lineDashPattern).toEqual(expectedPattern);
 });
+
+test.each([
+  [-158, -157, { longitude: -157.5, longitudeDelta: 1 }],
+  [179, -177, { longitude: -179, longitudeDelta: 4 }],
+])("bounds from longitude %d east to %d give the region %j", (westLon, eastLon, expectedRegion) => {
+  render(
+    <StreetMap
+      southWest={{ lat: 0, lon: westLon }}
+      northEast={{ lat: 1, lon: eastLon }}
+      pins={[]}
+      paths={[]}
+    />,
+  );
+
+  expect(screen.UNSAFE_getByType("MapView").props.region).toMatchObject(expectedRegion);
+});
