@@ -2,16 +2,17 @@
 import { once } from "node:events";
 import { spawnExpo } from "./expoCli.js";
 import { startStandInServer } from "./server/index.js";
+import { selectServerHost } from "./serverHost.js";
 
 // The port is constant because an installed sample feed holds links to the server.
 const DEFAULT_SERVER_PORT = 8790;
 
 const { FEED_PATH, MAP_PATH, SERVER_PORT } = process.env;
+const expoArguments = process.argv.slice(2);
 
 const server = await startStandInServer({
   port: Number(SERVER_PORT || DEFAULT_SERVER_PORT),
-  // A phone connects over the LAN.
-  host: "0.0.0.0",
+  host: selectServerHost(expoArguments),
   feedPath: FEED_PATH,
   mapPath: MAP_PATH,
 }).catch((error) => {
@@ -22,7 +23,7 @@ const server = await startStandInServer({
 });
 console.log(`Stand-in server: http://localhost:${server.port} (feed: ${FEED_PATH || "sample data"})`);
 
-const expoProcess = spawnExpo(["start", "dev", ...process.argv.slice(2)], {
+const expoProcess = spawnExpo(["start", "dev", ...expoArguments], {
   env: { EXPO_PUBLIC_SERVER_PORT: String(server.port), EXPO_PUBLIC_IS_SAMPLE_FEED: String(!FEED_PATH) },
   stdio: "inherit",
 });
