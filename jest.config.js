@@ -3,7 +3,7 @@
 // No feed uses this zone, so a result that depends on the device's time zone fails. Workers inherit the variable.
 process.env.TZ = "Asia/Kathmandu";
 
-const SCREEN_TEST_DIRECTORIES = ["acceptance", "screens", "components", "hooks", "adapters"].map(
+const SCREEN_TEST_DIRECTORIES = ["acceptance", "screens", "adapters"].map(
   (name) => `<rootDir>/test/${name}/`,
 );
 

@@ -9,7 +9,7 @@ export function createFakeNotifications(clock) {
   const hasPendingTap = createObservableValue(false);
   let permission = { isGranted: true, isSilent: false };
 
-  function removeScheduled(id) {
+  function cancelDelivery(id) {
     timerCancellersById.get(id)?.();
     timerCancellersById.delete(id);
   }
@@ -32,14 +32,14 @@ export function createFakeNotifications(clock) {
 
     requestPermission: async () => permission,
     async scheduleNotification({ fireAt, ...notification }) {
-      removeScheduled(notification.id);
+      cancelDelivery(notification.id);
       const delayMs = fireAt - clock.getNow();
       // Android drops a past trigger without an error.
       if (delayMs < 0) return;
       const cancelTimer = clock.setTimer(() => deliverNotification(notification), delayMs);
       timerCancellersById.set(notification.id, cancelTimer);
     },
-    cancelNotification: async (id) => removeScheduled(id),
+    cancelNotification: async (id) => cancelDelivery(id),
     async dismissNotification(id) {
       dismissedIds.push(id);
     },

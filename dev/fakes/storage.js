@@ -12,8 +12,5 @@ export function createFakeStorage() {
       }
       items.set(key, value);
     },
-    async removeItem(key) {
-      items.delete(key);
-    },
   };
 }

@@ -1,19 +1,12 @@
 /** Systems that the rider adds. An id depends only on the source, so a system that is added again finds its favorites. */
 import { v5 as createNameUuid } from "uuid";
 import { listModes } from "../schedule/listings.js";
+import { parseUrl, removeWwwPrefix } from "../utils/urls.js";
 
 const HTTPS_URL = /^https:\/\/[^\s/]\S*$/i;
 
-function parseUrl(text) {
-  try {
-    return new URL(text);
-  } catch {
-    return null;
-  }
-}
-
 function getHostname(url) {
-  return parseUrl(url)?.hostname.replace(/^www\./, "") ?? "";
+  return removeWwwPrefix(parseUrl(url)?.hostname ?? "");
 }
 
 function createSystemId(sourceName) {

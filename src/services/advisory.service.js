@@ -3,7 +3,7 @@ import { isAdvisoryExpired } from "../advisories/advisoryPeriods.js";
 import { limitAdvisories } from "../advisories/advisoryRecords.js";
 import { findSnapshot } from "../store/advisories.store.js";
 import { findInstalledSystem } from "../store/systems.store.js";
-import { fetchSourceAdvisories } from "./advisorySources.js";
+import { fetchSourceAdvisories } from "./advisoryFetch.service.js";
 import { toStorageError } from "./storageErrors.js";
 
 async function updateSnapshots(context, getSnapshots) {

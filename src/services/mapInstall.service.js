@@ -1,4 +1,4 @@
-/** Makes a system map viewable: downloads it unless its source file is kept, then renders it. */
+/** Makes a system map viewable: downloads it unless its source file exists, then renders it. */
 import { findAssetMap } from "../store/maps.store.js";
 import { memoizeByObject } from "../utils/collections.js";
 import { createTaskQueue } from "../utils/taskQueue.js";
@@ -15,10 +15,10 @@ const getInstallQueue = memoizeByObject(createTaskQueue);
 
 async function runInstall(context, { systemId, asset, signal, onProgress, onChannelChange }) {
   context.stores.maps.assertLoaded();
-  const keptMap = findAssetMap(context.stores.maps.getState(), systemId, asset.id);
-  if (keptMap?.pages) return;
+  const existingMap = findAssetMap(context.stores.maps.getState(), systemId, asset.id);
+  if (existingMap?.pages) return;
   const map =
-    keptMap ??
+    existingMap ??
     (await downloadMap(context, {
       systemId,
       asset,
@@ -26,7 +26,7 @@ async function runInstall(context, { systemId, asset, signal, onProgress, onChan
       onProgress: (fraction) => onProgress?.(Math.floor(fraction * DOWNLOAD_PERCENT)),
     }));
 
-  const startPercent = keptMap ? 0 : DOWNLOAD_PERCENT;
+  const startPercent = existingMap ? 0 : DOWNLOAD_PERCENT;
   const channel = createRendererChannel(context, signal);
   onChannelChange(channel);
   try {
@@ -37,7 +37,7 @@ async function runInstall(context, { systemId, asset, signal, onProgress, onChan
     });
   } catch (error) {
     // A cancelled download leaves no file, and no retry can render a file that exceeds a limit.
-    if ((error.code === "CANCELLED" && !keptMap) || error.code === "LIMIT_EXCEEDED")
+    if ((error.code === "CANCELLED" && !existingMap) || error.code === "LIMIT_EXCEEDED")
       await deleteMap(context, map.id);
     throw error;
   } finally {

@@ -5,7 +5,7 @@ import { AppError } from "../utils/AppError.js";
 import { isWebUrl } from "../utils/urls.js";
 import { sendRequest } from "./http.service.js";
 
-const TIMEOUT_MS = 8000;
+const SEARCH_TIMEOUT_MS = 8000;
 const MAX_REPLY_BYTES = 500_000;
 const MAX_PLACE_COUNT = 10;
 const SEARCH_PARAMETERS = {
@@ -48,7 +48,7 @@ export async function fetchNearbyPlaces(context, { lat, lon }, signal) {
     url: searchUrl,
     params: { latitude: lat, longitude: lon, ...SEARCH_PARAMETERS },
     headers: { Authorization: `Bearer ${apiKey}` },
-    timeoutMs: TIMEOUT_MS,
+    timeoutMs: SEARCH_TIMEOUT_MS,
     maxBytes: MAX_REPLY_BYTES,
     signal,
   });

@@ -1,6 +1,6 @@
 /**
  * Access to schedule database files. Operations run one at a time and each closes its connection, because
- * expo-sqlite shares connections by path and a database must not be deleted while it is open.
+ * a database must not be deleted while it is open.
  */
 import { SCHEDULE_DIRECTORY } from "../config/directories.js";
 import { readSchedule, readShapes } from "../db/readSchedule.js";

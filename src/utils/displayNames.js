@@ -17,7 +17,7 @@ const APOSTROPHE_AS_OKINA = /([aeiou])['’](?=[aeiou])/g;
 /** The first letter, and the letter after the prefix of a name such as McCully or O'Brien. */
 const LEADING_LETTER = /^([ʻ'’]?)(mc|o['’])?(.)/;
 
-function capitalizeText(text) {
+function capitalizeFirstLetter(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -30,7 +30,7 @@ function formatWord(word, offset) {
     .replace(APOSTROPHE_AS_OKINA, "$1ʻ")
     .replace(
       LEADING_LETTER,
-      (_match, okina, prefix = "", letter) => okina + capitalizeText(prefix) + letter.toUpperCase(),
+      (_match, okina, prefix = "", letter) => okina + capitalizeFirstLetter(prefix) + letter.toUpperCase(),
     );
 }
 

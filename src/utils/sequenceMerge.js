@@ -46,11 +46,13 @@ function replaceNode({ nodes, paths }, oldNode, newNode) {
 /** Unifies the nodes of one value wherever that creates no cycle. */
 function unifyDuplicateNodes(graph) {
   for (const duplicates of groupByKey(graph.nodes, (node) => node.value).values()) {
-    const keptNodes = [];
+    const distinctNodes = [];
     for (const node of duplicates) {
-      const parallelNode = keptNodes.find((kept) => !isReachable(kept, node) && !isReachable(node, kept));
+      const parallelNode = distinctNodes.find(
+        (other) => !isReachable(other, node) && !isReachable(node, other),
+      );
       if (parallelNode) replaceNode(graph, node, parallelNode);
-      else keptNodes.push(node);
+      else distinctNodes.push(node);
     }
   }
 }
@@ -80,8 +82,8 @@ function sortNodesTopologically(nodes) {
 
 /**
  * Returns `{ values, indexLists }`. `indexLists[n]` holds the ascending indexes in `values` of the elements of
- * `sequences[n]`. A value repeats only if a sequence repeats it or the sequences disagree on its order. Earlier
- * sequences form the trunk, so pass the longest first.
+ * `sequences[n]`. A value repeats only if a sequence repeats it or the sequences disagree on its order. Later
+ * sequences are aligned to earlier ones, so pass the longest first.
  */
 export function mergeSequences(sequences) {
   const nodes = [];

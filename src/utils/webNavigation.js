@@ -1,5 +1,5 @@
 /** Decides where a navigation of the in-app web view goes. */
-import { isWebUrl } from "./urls.js";
+import { isWebUrl, parseUrl, removeWwwPrefix } from "./urls.js";
 
 const SYSTEM_SCHEME = /^(tel|mailto):/i;
 // Android's web view cannot display a PDF: it saves the file to Downloads and shows nothing.
@@ -8,17 +8,13 @@ const EMPTY_DOCUMENT = /^about:(blank|srcdoc)$/;
 
 /** Returns the host and port of an HTTP or HTTPS `url`, or null for any other text. */
 export function getWebHost(url) {
-  try {
-    return isWebUrl(url) ? new URL(url).host : null;
-  } catch {
-    return null;
-  }
+  return isWebUrl(url) ? (parseUrl(url)?.host ?? null) : null;
 }
 
 /** Returns the hosts of `urls`, each with and without "www.", since sites redirect from one to the other. */
 export function listSiteHosts(urls) {
   const hosts = urls.map(getWebHost).filter(Boolean);
-  return hosts.map((host) => host.replace(/^www\./, "")).flatMap((host) => [host, `www.${host}`]);
+  return hosts.map(removeWwwPrefix).flatMap((host) => [host, `www.${host}`]);
 }
 
 /** Returns a web `url` with HTTPS, because phones block HTTP in a web view. An explicit port serves one protocol only. */
