@@ -4,12 +4,9 @@ import { parseRealtimeAlerts } from "../../src/advisories/realtimeAlerts.js";
 import { findLine, findRootStop } from "../../src/schedule/lookup.js";
 import { encodeAlerts, REQUEST } from "../support/advisoryFixtures.js";
 import { buildSchedule } from "../support/feedBuilder.js";
+import { buildLineTrip } from "../support/lineTrips.js";
 
 let schedule;
-
-function buildTrip(id, lineId, stopIds, directionId = 0) {
-  return { id, lineId, directionId, stopTimes: stopIds.map((stopId, index) => [stopId, `08:0${index}`]) };
-}
 
 beforeAll(async () => {
   schedule = await buildSchedule({
@@ -19,11 +16,11 @@ beforeAll(async () => {
       { id: "RAIL", shortName: "", longName: "SKYLINE", routeType: 1 },
     ],
     trips: [
-      buildTrip("OUTBOUND", "1", ["A", "B"]),
-      buildTrip("INBOUND", "1", ["C", "437"], 1),
-      buildTrip("LIMITED", "1L", ["A", "B"]),
-      buildTrip("RAPID", "189", ["A", "B"]),
-      buildTrip("TRAIN", "RAIL", ["PLATFORM", "B"]),
+      buildLineTrip(["A", "B"], "08:00", { id: "OUTBOUND", lineId: "1", directionId: 0 }),
+      buildLineTrip(["C", "437"], "08:00", { id: "INBOUND", lineId: "1", directionId: 1 }),
+      buildLineTrip(["A", "B"], "08:00", { id: "LIMITED", lineId: "1L", directionId: 0 }),
+      buildLineTrip(["A", "B"], "08:00", { id: "RAPID", lineId: "189", directionId: 0 }),
+      buildLineTrip(["PLATFORM", "B"], "08:00", { id: "TRAIN", lineId: "RAIL", directionId: 0 }),
     ],
   });
 });

@@ -2,7 +2,7 @@
 import { Readable } from "node:stream";
 import { refreshAdvisories } from "../../src/services/advisory.service.js";
 import { downloadMap } from "../../src/services/mapDownload.service.js";
-import { startContext } from "../support/syncFixtures.js";
+import { startContext } from "../support/testSystem.js";
 import { MAP_INDEX_PATH, MAP_PATH, serveSystemMap } from "../support/systemMaps.js";
 import { createTestAdapters, listFilePaths } from "../support/testAdapters.js";
 import { startTestServer } from "../support/testServer.js";

@@ -7,15 +7,9 @@ import { syncSystem } from "../../src/services/sync.service.js";
 import { removeSystem } from "../../src/services/systemRemoval.service.js";
 import { collectDeliveryTimes, setAlarmForArrival, startAlarmContext } from "../support/alarmContext.js";
 import { parseLocalTime } from "../support/feedBuilder.js";
-import {
-  createFeedRoute,
-  describeFeed,
-  installRoute,
-  listDepartureTimes,
-  startContext,
-} from "../support/syncFixtures.js";
+import { createFeedRoute, describeFeed, installRoute, listDepartureTimes } from "../support/syncFixtures.js";
 import { createTestAdapters, listFilePaths } from "../support/testAdapters.js";
-import { FEED_PATH } from "../support/testSystem.js";
+import { FEED_PATH, startContext } from "../support/testSystem.js";
 
 const FEED_ROUTE = createFeedRoute(describeFeed(["08:00"]));
 
@@ -24,7 +18,7 @@ function restartWithUnreadableStore({ adapters }, storeName) {
   return startContext(adapters);
 }
 
-test("a rebuilt pending schedule takes over on its day and not before", async () => {
+test("a rebuilt pending schedule is activated on its day and not before", async () => {
   const app = await installRoute(FEED_ROUTE);
   app.server.setRoute(FEED_PATH, createFeedRoute(describeFeed(["09:00"], { startDate: "2027-01-15" })));
   await syncSystem(app.context, app.system);
@@ -78,7 +72,7 @@ test("map files stay while their records are unreadable", async () => {
   expect(await listFilePaths(adapters.fileSystem)).toEqual(["maps/a/source"]);
 });
 
-test("an alarm whose record is unreadable still rings", async () => {
+test("an alarm whose record is unreadable is still delivered", async () => {
   const firstContext = await startAlarmContext();
   await setAlarmForArrival(firstContext, "07:20");
   const context = await restartWithUnreadableStore(firstContext, "alarm");

@@ -3,13 +3,8 @@ import { installFromFile, installFromUrl } from "../../src/services/install.serv
 import { removeSystem } from "../../src/services/systemRemoval.service.js";
 import { buildFeedZip } from "../support/feedBuilder.js";
 import { createPickedFile } from "../support/pickedFile.js";
-import {
-  createFeedRoute,
-  describeFeed,
-  getActiveRecord,
-  installRoute,
-  startContext,
-} from "../support/syncFixtures.js";
+import { createFeedRoute, describeFeed, getActiveRecord, installRoute } from "../support/syncFixtures.js";
+import { startContext } from "../support/testSystem.js";
 import { createTestAdapters, listFilePaths } from "../support/testAdapters.js";
 
 const ROUTE = createFeedRoute(describeFeed(["08:00"]));

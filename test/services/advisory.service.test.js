@@ -17,6 +17,7 @@ import {
   SIGN_IN_PAGE,
 } from "../support/advisoryFixtures.js";
 import { registerCleanup } from "../support/cleanups.js";
+import { buildLineTrip } from "../support/lineTrips.js";
 import { formatLocalTime } from "../support/localTimes.js";
 import { createInstalledContext } from "../support/testSystem.js";
 import { waitUntil } from "../support/waitUntil.js";
@@ -24,7 +25,7 @@ import { waitUntil } from "../support/waitUntil.js";
 const DISRUPTIONS = "thebus-disruptions";
 const RIDER_ALERTS = "thebus-rider-alerts";
 const REALTIME = "gtfs-realtime";
-const FEED = { trips: [{ stopTimes: ["A", "B"].map((stopId, index) => [stopId, `08:0${index}`]) }] };
+const FEED = { trips: [buildLineTrip("AB")] };
 
 async function prepareSources(bodiesByFormat) {
   const { server, advisorySources } = await serveAdvisorySources(bodiesByFormat);

@@ -1,30 +1,13 @@
-import { createAppContext } from "../../src/services/appContext.js";
 import { installSystem } from "../../src/services/install.service.js";
-import { startApp } from "../../src/services/startup.service.js";
+import { describeFeed, getCurrentPath } from "../support/syncFixtures.js";
 import { listFilePaths } from "../support/testAdapters.js";
-import { createInstalledContext, FEED_PATH, serveTestSystem } from "../support/testSystem.js";
+import { createInstalledContext, FEED_PATH, serveTestSystem, startContext } from "../support/testSystem.js";
 
-const FEED = {
-  version: "v1",
-  trips: [
-    {
-      stopTimes: [
-        ["A", "08:00"],
-        ["B", "08:10"],
-      ],
-    },
-  ],
-};
+const FEED = describeFeed(["08:00"], { version: "v1" });
 
 async function createEmptyContext() {
   const testSystem = await serveTestSystem({ feed: FEED });
-  const context = createAppContext(testSystem.adapters);
-  await startApp(context);
-  return { ...testSystem, context };
-}
-
-function getCurrentPath(context) {
-  return `schedules/${context.stores.systems.getState().installedSystems[0].current.fileName}`;
+  return { ...testSystem, context: await startContext(testSystem.adapters) };
 }
 
 test("an installed system becomes active", async () => {
@@ -78,7 +61,7 @@ test("start-up deletes the files that no record names", async () => {
   await adapters.fileSystem.writeFile("schedules/orphan.db", new Uint8Array(1));
   await adapters.fileSystem.writeFile("downloads/partial.zip", new Uint8Array(1));
 
-  await startApp(createAppContext(adapters));
+  await startContext(adapters);
 
   expect(await listFilePaths(adapters.fileSystem)).toEqual([getCurrentPath(context)]);
 });
@@ -87,7 +70,7 @@ test("start-up deletes nothing when the records are unreadable", async () => {
   const { context, adapters } = await createInstalledContext({ feed: FEED });
   adapters.storage.items.set("alanui.systems", "{");
 
-  await startApp(createAppContext(adapters));
+  await startContext(adapters);
 
   expect(await listFilePaths(adapters.fileSystem)).toEqual([getCurrentPath(context)]);
 });

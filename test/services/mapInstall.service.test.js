@@ -1,23 +1,16 @@
 // Tests the download, render and deletion of system maps over real files and loopback HTTP.
-import { createAppContext } from "../../src/services/appContext.js";
 import { installMap } from "../../src/services/mapInstall.service.js";
-import { deleteSystemMaps, deleteUnreferencedMaps } from "../../src/services/systemMaps.service.js";
+import { deleteSystemMaps } from "../../src/services/systemMaps.service.js";
 import { createPageConnector } from "../support/fakeRendererPage.js";
 import { MAP_INDEX_PATH, MAP_PATH, PDF_BYTES, serveSystemMap } from "../support/systemMaps.js";
 import { createTestAdapters, listFilePaths } from "../support/testAdapters.js";
+import { startContext } from "../support/testSystem.js";
 
 const SMALL_PAGE = { width: 100, height: 100, isVector: false };
 const ERROR_PAGE_ROUTE = { body: "<html>Page not found</html>" };
 const ABSENT_STATE = { pageCounts: [], fileNames: [] };
 const DOWNLOADED_STATE = { pageCounts: [0], fileNames: ["source"] };
 const RENDERED_STATE = { pageCounts: [2], fileNames: ["source", "0-0-0-0.jpg", "1-0-0-0.jpg"] };
-
-async function startContext(adapters) {
-  const context = createAppContext(adapters);
-  await context.stores.maps.load();
-  await deleteUnreferencedMaps(context);
-  return context;
-}
 
 async function createFixture(routes) {
   const adapters = createTestAdapters();

@@ -10,10 +10,9 @@ import {
   getCurrentPath,
   installRoute,
   listDepartureTimes,
-  startContext,
 } from "../support/syncFixtures.js";
 import { listFilePaths } from "../support/testAdapters.js";
-import { FEED_PATH } from "../support/testSystem.js";
+import { FEED_PATH, startContext } from "../support/testSystem.js";
 
 const OLD_FEED = describeFeed(["08:00", "24:45"]);
 const FUTURE_FEED = describeFeed(["00:40"], { version: "v2", startDate: "2027-01-15" });

@@ -8,10 +8,9 @@ import {
   installRoute,
   listDepartureTimes,
   listFeedRequestMethods,
-  startContext,
 } from "../support/syncFixtures.js";
 import { DEFAULT_NOW_AT } from "../support/testAdapters.js";
-import { FEED_PATH } from "../support/testSystem.js";
+import { FEED_PATH, startContext } from "../support/testSystem.js";
 
 const FEED = describeFeed(["08:00"]);
 const JANUARY_1 = { "Last-Modified": "Fri, 01 Jan 2027 00:00:00 GMT" };

@@ -11,11 +11,10 @@ import {
   installRoute,
   listDepartureTimes,
   listFeedRequestMethods,
-  startContext,
 } from "../support/syncFixtures.js";
 import { listFilePaths } from "../support/testAdapters.js";
 import { createStalledRoute } from "../support/testServer.js";
-import { FEED_PATH } from "../support/testSystem.js";
+import { FEED_PATH, startContext } from "../support/testSystem.js";
 import { waitUntil } from "../support/waitUntil.js";
 
 const NEW_FEED = describeFeed(["09:00"], { version: "v2" });
@@ -65,7 +64,7 @@ test("removing the system cancels its download and leaves no file", async () => 
   expect(await listFilePaths(adapters.fileSystem)).toEqual([]);
 });
 
-test("removing the system during the commit does not bring it back", async () => {
+test("removing the system during the commit does not restore it", async () => {
   const { context, adapters, system } = await prepareUpdate();
   const { setItem } = adapters.storage;
   let removal;
@@ -95,10 +94,14 @@ test("Retry straight after Cancel leaves only the new schedule", async () => {
 test("every query during a sync gets the old or the new schedule", async () => {
   const { context, system } = await prepareUpdate();
   const answers = new Set();
+  let isSyncing = true;
+  const recordAnswer = async () => answers.add((await listDepartureTimes(context)).join());
+  async function pollDepartures() {
+    while (isSyncing) await recordAnswer();
+    await recordAnswer();
+  }
 
-  const sync = syncSystem(context, system);
-  while (!answers.has("01-11 09:00")) answers.add((await listDepartureTimes(context)).join());
-  await sync;
+  await Promise.all([syncSystem(context, system).finally(() => (isSyncing = false)), pollDepartures()]);
 
   expect([...answers]).toEqual(["01-11 08:00", "01-11 09:00"]);
 });

@@ -15,9 +15,9 @@ import { createPageConnector } from "../support/fakeRendererPage.js";
 import { buildFeedZip, buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { createPickedFile } from "../support/pickedFile.js";
 import { saveFavorites } from "../support/storedFavorites.js";
-import { createFeedRoute, describeFeed, startContext } from "../support/syncFixtures.js";
+import { createFeedRoute, describeFeed } from "../support/syncFixtures.js";
 import { serveSystemMap } from "../support/systemMaps.js";
-import { FEED_PATH, serveTestSystem } from "../support/testSystem.js";
+import { FEED_PATH, serveTestSystem, startContext } from "../support/testSystem.js";
 
 const STOP_TIMES = [
   ["A", "08:00"],

@@ -10,7 +10,8 @@ import { getMapPaths, getTilePath } from "../../src/services/systemMaps.service.
 import { STORE_DEFINITIONS } from "../../src/store/createStores.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { parseLocalTime } from "../support/feedBuilder.js";
-import { getCurrentPath, listDepartureTimes, startContext } from "../support/syncFixtures.js";
+import { getCurrentPath, listDepartureTimes } from "../support/syncFixtures.js";
+import { startContext } from "../support/testSystem.js";
 import { createTestAdapters, listFilePaths } from "../support/testAdapters.js";
 
 const FIXTURE_DIRECTORY = join(__dirname, "version1");
@@ -98,7 +99,7 @@ test("the schedule database gives its shape", async () => {
   expect(shapes.get(0).flat()).toEqual([21.3, -157.85, 21.34, -157.85]);
 });
 
-test("the pending schedule takes over on its day", async () => {
+test("the pending schedule is activated on its day", async () => {
   const adapters = copyFixture();
   adapters.clock.setNow(parseLocalTime("07:00", "2027-02-01"));
 

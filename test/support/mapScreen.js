@@ -2,21 +2,13 @@
 import { screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { fireLayoutEvents } from "./gestures.js";
+import { buildLineTrip } from "./lineTrips.js";
 import { renderApp } from "./renderApp.js";
 import { pressButton } from "./screenActions.js";
 import { serveSystemMap } from "./systemMaps.js";
 
 const VIEWPORT = { width: 400, height: 400 };
-const DEFAULT_FEED = {
-  trips: [
-    {
-      stopTimes: [
-        ["A", "08:00"],
-        ["B", "08:10"],
-      ],
-    },
-  ],
-};
+const DEFAULT_FEED = { trips: [buildLineTrip("AB")] };
 
 /** Takes the options of `renderApp` and the `routes` of `serveSystemMap`. Maps are 400 by 400 points. */
 export async function renderMapTab({ routes, ...options } = {}) {

@@ -1,14 +1,12 @@
 // Feeds, server routes and queries for the tests of sync.
 import { findDepartures } from "../../src/schedule/departures.js";
-import { createAppContext } from "../../src/services/appContext.js";
 import { installSystem } from "../../src/services/install.service.js";
 import { getSchedulePath, readScheduleFile } from "../../src/services/scheduleFile.service.js";
-import { startApp } from "../../src/services/startup.service.js";
 import { findActiveInstalledSystem } from "../../src/store/systems.store.js";
 import { createTrip } from "../schedule/tripFixtures.js";
 import { buildFeedZip } from "./feedBuilder.js";
 import { formatLocalTime } from "./localTimes.js";
-import { FEED_PATH, serveTestSystem } from "./testSystem.js";
+import { FEED_PATH, serveTestSystem, startContext } from "./testSystem.js";
 
 /** Describes a feed with a daily trip from stop A at each of `times`. */
 export function describeFeed(times, { startDate, endDate, ...fields } = {}) {
@@ -26,12 +24,6 @@ export function createMethodRoute(repliesByMethod) {
     const { status = 200, headers, body } = repliesByMethod[request.method];
     response.writeHead(status, headers).end(body);
   };
-}
-
-export async function startContext(adapters) {
-  const context = createAppContext(adapters);
-  await startApp(context);
-  return context;
 }
 
 /** Installs what `route` serves, clears the server's request log and returns `{ context, adapters, server, system }`. */

@@ -18,7 +18,7 @@ export async function serveTestSystem({
   adapters: adapterOverrides,
   system: systemOverrides,
 } = {}) {
-  const server = await startTestServer(feed ? { [FEED_PATH]: { body: await buildFeedZip(feed) } } : {});
+  const server = await startTestServer(feed ? { [FEED_PATH]: { body: buildFeedZip(feed) } } : {});
   const system = {
     id: "honolulu",
     name: "TheBus and Skyline",
@@ -39,11 +39,17 @@ export async function serveTestSystem({
   return { adapters, server, system };
 }
 
+/** Starts an app over `adapters`. With the adapters of an earlier context, this is a restart. */
+export async function startContext(adapters) {
+  const context = createAppContext(adapters);
+  await startApp(context);
+  return context;
+}
+
 /** Takes the options of `serveTestSystem` and resolves to `{ context, adapters, server, system }`. */
 export async function createInstalledContext(options) {
   const { adapters, server, system } = await serveTestSystem(options);
-  const context = createAppContext(adapters);
-  await startApp(context);
+  const context = await startContext(adapters);
   await installSystem(context, system);
   return { context, adapters, server, system };
 }

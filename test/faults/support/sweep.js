@@ -6,7 +6,8 @@ import {
 } from "../../../src/services/scheduleFile.service.js";
 import { getMapPaths } from "../../../src/services/systemMaps.service.js";
 import { listScheduleFileNames } from "../../../src/store/systems.store.js";
-import { listDepartureTimes, startContext } from "../../support/syncFixtures.js";
+import { listDepartureTimes } from "../../support/syncFixtures.js";
+import { startContext } from "../../support/testSystem.js";
 import { listFilePaths } from "../../support/testAdapters.js";
 import { cloneAdapters, FAULT_KINDS, injectFault } from "./faultInjection.js";
 
