@@ -1,4 +1,4 @@
-// Adds the optional Google Maps key of .env to the configuration in app.json.
+/** Adds the optional Google Maps key of .env to the configuration in app.json. */
 
 module.exports = ({ config }) => {
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY?.trim();

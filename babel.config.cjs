@@ -1,1 +1,2 @@
+/** Babel configuration of Metro and Jest. */
 module.exports = { presets: ["babel-preset-expo"] };

@@ -1,4 +1,4 @@
-// Lint rules for all code, including the import boundaries that docs/architecture.md describes.
+/** Lint rules for all code, including the import boundaries that docs/architecture.md describes. */
 import js from "@eslint/js";
 import reactHooks from "eslint-plugin-react-hooks";
 import { defineConfig, globalIgnores } from "eslint/config";

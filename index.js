@@ -1,4 +1,4 @@
-// The production entry: the app over the device's APIs and the agencies' URLs.
+/** The production entry: the app over the device's APIs and the agencies' URLs. */
 // uuid needs crypto.getRandomValues, which Hermes lacks, so the polyfill is the first import.
 import "react-native-get-random-values";
 import { registerRootComponent } from "expo";

@@ -1,4 +1,4 @@
-// Two Jest projects: `logic` runs everything below the hooks under plain Node, and `screens` renders React Native.
+/** Two Jest projects: `logic` runs everything below the hooks under plain Node, and `screens` renders React Native. */
 
 // No feed uses this zone, so a result that depends on the device's time zone fails. Workers inherit the variable.
 process.env.TZ = "Asia/Kathmandu";

@@ -1,4 +1,4 @@
-// Derives the dev entry's Expo configuration from the production one.
+/** Derives the dev entry's Expo configuration from the production one. */
 const path = require("node:path");
 const { getConfig } = require("expo/config");
 

@@ -1,2 +1,2 @@
-// The dev entry compiles exactly as the production entry does.
+/** The dev entry compiles exactly as the production entry does. */
 module.exports = { extends: "../babel.config.cjs" };

@@ -1,4 +1,4 @@
-// Metro configuration of the dev entry, whose project root is dev/.
+/** Metro configuration of the dev entry, whose project root is dev/. */
 const path = require("node:path");
 const { getDefaultConfig } = require("expo/metro-config");
 const appConfig = require("./app.config.cjs");

@@ -1,5 +1,7 @@
-// Config plugin: excludes the data directory (schedules and maps) from Android's backup. Above 25 MB Android backs
-// up nothing, which would lose the rider's favorites.
+/**
+ * Config plugin: excludes the data directory (schedules and maps) from Android's backup. Above 25 MB Android backs
+ * up nothing, which would lose the rider's favorites.
+ */
 const { mkdir, writeFile } = require("node:fs/promises");
 const path = require("node:path");
 const { AndroidConfig, withAndroidManifest, withDangerousMod } = require("expo/config-plugins");

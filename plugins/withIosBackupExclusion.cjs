@@ -1,5 +1,7 @@
-// Config plugin: excludes the data directory (schedules and maps, which can be downloaded again) from iOS backups.
-// expo-file-system cannot set this attribute, so the app delegate sets it at each launch.
+/**
+ * Config plugin: excludes the data directory (schedules and maps, which can be downloaded again) from iOS backups.
+ * expo-file-system cannot set this attribute, so the app delegate sets it at each launch.
+ */
 const { CodeGenerator, withAppDelegate } = require("expo/config-plugins");
 
 // "transit" is DATA_DIRECTORY_NAME of src/adapters/dataDirectory.js.

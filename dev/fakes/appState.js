@@ -1,4 +1,4 @@
-// An app state adapter that is in the foreground until `setForeground(false)`.
+/** An app state adapter that is in the foreground until `setForeground(false)`. */
 import { createObservableValue } from "./observableValue.js";
 
 export function createFakeAppState() {

@@ -1,4 +1,4 @@
-// A clock adapter whose time moves only on request.
+/** A clock adapter whose time moves only on request. */
 
 export function createFakeClock(initialNowAt) {
   let nowAt = initialNowAt;

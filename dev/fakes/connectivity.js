@@ -1,4 +1,4 @@
-// A connectivity adapter that is online until `setOnline(false)`.
+/** A connectivity adapter that is online until `setOnline(false)`. */
 import { createObservableValue } from "./observableValue.js";
 
 export function createFakeConnectivity() {

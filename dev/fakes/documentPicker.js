@@ -1,4 +1,4 @@
-// A document picker adapter. The rider cancels, unless `setPickedFile({ uri, name, byteCount })` was called.
+/** A document picker adapter. The rider cancels, unless `setPickedFile({ uri, name, byteCount })` was called. */
 
 export function createFakeDocumentPicker() {
   let pickedFile = null;

@@ -1,4 +1,4 @@
-// A haptics adapter that records each feedback type and whether the alarm vibration is on.
+/** A haptics adapter that records each feedback type and whether the alarm vibration is on. */
 
 export function createFakeHaptics() {
   const feedbackTypes = [];

@@ -1,4 +1,4 @@
-// A keep-awake adapter that tracks the active tags.
+/** A keep-awake adapter that tracks the active tags. */
 
 export function createFakeKeepAwake() {
   const activeTags = new Set();

@@ -1,4 +1,4 @@
-// A linking adapter that opens nothing and records each request.
+/** A linking adapter that opens nothing and records each request. */
 
 export function createFakeLinking({ hasExactAlarmSettings = false } = {}) {
   const openedUrls = [];

@@ -1,4 +1,4 @@
-// A localization adapter that reports US English until `setLocales` is called.
+/** A localization adapter that reports US English until `setLocales` is called. */
 
 export function createFakeLocalization() {
   let locales = [{ languageCode: "en", measurementSystem: "us" }];

@@ -1,4 +1,4 @@
-// A location adapter. By default services are on, permission is granted and the fix is in downtown Honolulu.
+/** A location adapter. By default services are on, permission is granted and the fix is in downtown Honolulu. */
 
 export function createFakeLocation() {
   let areServicesEnabled = true;

@@ -1,4 +1,4 @@
-// A notifications adapter that delivers by the given clock. Like the operating system, it outlives an app restart.
+/** A notifications adapter that delivers by the given clock. Like the operating system, it outlives an app restart. */
 import { createObservableValue } from "./observableValue.js";
 
 export function createFakeNotifications(clock) {

@@ -1,4 +1,4 @@
-// A value with change listeners: the state behind each fake that has `subscribe`.
+/** A value with change listeners: the state behind each fake that has `subscribe`. */
 
 export function createObservableValue(initialValue) {
   let value = initialValue;

@@ -1,4 +1,4 @@
-// A places adapter that points the real Yelp client at the stand-in server.
+/** A places adapter that points the real Yelp client at the stand-in server. */
 import { PATHS } from "../server/paths.js";
 
 export function createFakePlaces(serverUrl) {

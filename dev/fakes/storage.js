@@ -1,4 +1,4 @@
-// A storage adapter that keeps its items in memory, in the Map `items`.
+/** A storage adapter that keeps its items in memory, in the Map `items`. */
 
 export function createFakeStorage() {
   const items = new Map();

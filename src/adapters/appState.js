@@ -1,4 +1,4 @@
-// The app state adapter over React Native's AppState.
+/** The app state adapter over React Native's AppState. */
 import { AppState } from "react-native";
 import { createStore } from "zustand/vanilla";
 

@@ -1,4 +1,4 @@
-// The platform and version of the running app.
+/** The platform and version of the running app. */
 import Constants from "expo-constants";
 import { Platform } from "react-native";
 

@@ -1,4 +1,4 @@
-// The clock adapter over the system time and timers.
+/** The clock adapter over the system time and timers. */
 
 export function createDeviceClock() {
   return {

@@ -1,4 +1,4 @@
-// The connectivity adapter over NetInfo. It reports whether a network is attached and sends no request.
+/** The connectivity adapter over NetInfo. It reports whether a network is attached and sends no request. */
 import NetInfo from "@react-native-community/netinfo";
 import { createStore } from "zustand/vanilla";
 

@@ -1,4 +1,4 @@
-// Everything through which the released app touches the device and the network.
+/** Everything through which the released app touches the device and the network. */
 import { File } from "expo-file-system";
 import { Platform } from "react-native";
 import { WebView } from "react-native-webview";

@@ -1,4 +1,4 @@
-// Locates the app's data directory: one subdirectory of the documents directory, which one backup rule excludes.
+/** Locates the app's data directory: one subdirectory of the documents directory, which one backup rule excludes. */
 import { Directory, File, Paths } from "expo-file-system";
 
 const DATA_DIRECTORY_NAME = "transit";

@@ -1,4 +1,4 @@
-// The database adapter over expo-sqlite.
+/** The database adapter over expo-sqlite. */
 import { openDatabaseAsync } from "expo-sqlite";
 import { getDataFile } from "./dataDirectory.js";
 

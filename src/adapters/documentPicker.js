@@ -1,4 +1,4 @@
-// The document picker adapter over expo-document-picker.
+/** The document picker adapter over expo-document-picker. */
 import { isRunningInExpoGo } from "expo";
 import { getDocumentAsync } from "expo-document-picker";
 import { File } from "expo-file-system";

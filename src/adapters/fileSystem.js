@@ -1,4 +1,4 @@
-// The file system adapter over expo-file-system. Every path is relative to the app's data directory.
+/** The file system adapter over expo-file-system. Every path is relative to the app's data directory. */
 import { File, FileMode, Paths } from "expo-file-system";
 import { getDataDirectory, getDataFile } from "./dataDirectory.js";
 

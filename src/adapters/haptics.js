@@ -1,4 +1,4 @@
-// The haptics adapter over expo-haptics and React Native's Vibration.
+/** The haptics adapter over expo-haptics and React Native's Vibration. */
 import { NotificationFeedbackType, notificationAsync } from "expo-haptics";
 import { Platform, Vibration } from "react-native";
 

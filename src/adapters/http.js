@@ -1,4 +1,4 @@
-// The HTTP adapter: axios over React Native's XMLHttpRequest. Each service sets its own timeout.
+/** The HTTP adapter: axios over React Native's XMLHttpRequest. Each service sets its own timeout. */
 import axios from "axios";
 
 export function createDeviceHttp() {

@@ -1,4 +1,4 @@
-// The keep-awake adapter over expo-keep-awake. The screen stays on while any tag is active.
+/** The keep-awake adapter over expo-keep-awake. The screen stays on while any tag is active. */
 import { activateKeepAwakeAsync, deactivateKeepAwake } from "expo-keep-awake";
 
 /** Android rejects both calls when the app has no activity, in which case it has no screen to keep on either. */

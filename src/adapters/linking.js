@@ -1,4 +1,4 @@
-// The linking adapter: opens URLs in other apps, and the app's pages in the system settings.
+/** The linking adapter: opens URLs in other apps, and the app's pages in the system settings. */
 import Constants from "expo-constants";
 import { ActivityAction, startActivityAsync } from "expo-intent-launcher";
 import { openSettings, openURL } from "expo-linking";

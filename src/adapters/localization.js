@@ -1,4 +1,4 @@
-// The localization adapter over expo-localization. Either field of a locale may be null.
+/** The localization adapter over expo-localization. Either field of a locale may be null. */
 import { getLocales } from "expo-localization";
 
 export function createDeviceLocalization() {

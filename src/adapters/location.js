@@ -1,4 +1,4 @@
-// The location adapter over expo-location: foreground permission and one fix.
+/** The location adapter over expo-location: foreground permission and one fix. */
 import * as Location from "expo-location";
 
 /** On Android a request can pause the activity even if the permission is granted, and the planner asks each minute. */

@@ -1,4 +1,4 @@
-// The notifications adapter over expo-notifications: local notifications with the alarm sound.
+/** The notifications adapter over expo-notifications: local notifications with the alarm sound. */
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 

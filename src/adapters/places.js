@@ -1,4 +1,4 @@
-// The address and the optional key of the places service, Yelp.
+/** The address and the optional key of the places service, Yelp. */
 
 export function createDevicePlaces() {
   return {

@@ -1,4 +1,4 @@
-// The storage adapter over AsyncStorage.
+/** The storage adapter over AsyncStorage. */
 import AsyncStorage from "@react-native-async-storage/async-storage";
 
 export function createDeviceStorage() {

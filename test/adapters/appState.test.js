@@ -1,4 +1,4 @@
-// Tests how the app state adapter reads React Native's states.
+/** Tests how the app state adapter reads React Native's states. */
 import { AppState } from "react-native";
 import { createDeviceAppState } from "../../src/adapters/appState.js";
 

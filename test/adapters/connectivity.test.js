@@ -1,4 +1,4 @@
-// Tests how the connectivity adapter reads NetInfo's states.
+/** Tests how the connectivity adapter reads NetInfo's states. */
 import NetInfo from "@react-native-community/netinfo";
 import { createDeviceConnectivity } from "../../src/adapters/connectivity.js";
 

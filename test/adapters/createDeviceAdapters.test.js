@@ -1,4 +1,4 @@
-// Tests that the device adapters load, and that the test adapters implement all of their interface.
+/** Tests that the device adapters load, and that the test adapters implement all of their interface. */
 import { createDeviceAdapters } from "../../src/adapters/createDeviceAdapters.js";
 import { FAKE_VIEWS } from "../support/fakeViews.js";
 import { createTestAdapters } from "../support/testAdapters.js";

@@ -1,4 +1,4 @@
-// Tests when the document picker adapter copies a document, and that it deletes only copies.
+/** Tests when the document picker adapter copies a document, and that it deletes only copies. */
 import { isRunningInExpoGo } from "expo";
 import { getDocumentAsync } from "expo-document-picker";
 import { Platform } from "react-native";

@@ -1,4 +1,4 @@
-// Tests that the download adapter passes a URL that java.net.URI accepts.
+/** Tests that the download adapter passes a URL that java.net.URI accepts. */
 import { File } from "expo-file-system";
 import { createDeviceDownloader } from "../../src/adapters/downloader.js";
 

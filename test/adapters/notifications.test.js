@@ -1,4 +1,4 @@
-// Tests how the notifications adapter calls expo-notifications and reads its replies.
+/** Tests how the notifications adapter calls expo-notifications and reads its replies. */
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { createDeviceNotifications } from "../../src/adapters/notifications.js";

@@ -1,4 +1,4 @@
-// Which screens an advisory appears on.
+/** Which screens an advisory appears on. */
 import { listAdvisorySubjects, matchAdvisories } from "../../src/advisories/advisoryMatching.js";
 import { parseRealtimeAlerts } from "../../src/advisories/realtimeAlerts.js";
 import { findLine, findRootStop } from "../../src/schedule/lookup.js";

@@ -1,4 +1,4 @@
-// TheBus's service disruption page.
+/** TheBus's service disruption page. */
 import { parseDisruptions } from "../../src/advisories/disruptions.js";
 import { decodeHtml } from "../../src/advisories/htmlPage.js";
 import {

@@ -1,4 +1,4 @@
-// Mutated advisory pages and alerts give storable advisories or UNRECOGNIZED_REPLY, and never another exception.
+/** Mutated advisory pages and alerts give storable advisories or UNRECOGNIZED_REPLY, and never another exception. */
 import fc from "fast-check";
 import * as v from "valibot";
 import { limitAdvisories } from "../../src/advisories/advisoryRecords.js";

@@ -1,4 +1,4 @@
-// GTFS-realtime alerts: decoding, periods and translations.
+/** GTFS-realtime alerts: decoding, periods and translations. */
 import { encodeFields } from "../../dev/server/realtimeAlerts.js";
 import { findNextStart, listCurrentAdvisories } from "../../src/advisories/advisoryPeriods.js";
 import { parseRealtimeAlerts } from "../../src/advisories/realtimeAlerts.js";

@@ -1,4 +1,4 @@
-// TheBus's rider alert listing and detail pages.
+/** TheBus's rider alert listing and detail pages. */
 import { createRiderAlert, parseAlertDetail, parseAlertLinks } from "../../src/advisories/riderAlerts.js";
 import {
   buildAlertListing,

@@ -1,4 +1,4 @@
-// Tests the browser preview's clock.
+/** Tests the browser preview's clock. */
 import { createAdjustableClock } from "../../dev/browser/clock.js";
 
 beforeEach(() => jest.useFakeTimers());

@@ -1,3 +1,4 @@
+/** Tests the feed CLI as a child process. */
 import { spawnSync } from "node:child_process";
 import { readdirSync, readFileSync, writeFileSync } from "node:fs";
 import { join } from "node:path";

@@ -1,4 +1,4 @@
-// Tests that replies which declare no size and never end are cut off.
+/** Tests that replies which declare no size and never end are cut off. */
 import { Readable } from "node:stream";
 import { refreshAdvisories } from "../../src/services/advisory.service.js";
 import { downloadMap } from "../../src/services/mapDownload.service.js";

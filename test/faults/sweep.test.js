@@ -1,4 +1,7 @@
-// Fails every file, database and storage operation of each workflow in turn. The clock starts on January 11 at 07:00.
+/**
+ * Fails every file, database and storage operation of each workflow in turn. The clock starts on January 11 at
+ * 07:00.
+ */
 import { installFromFile, installSystem } from "../../src/services/install.service.js";
 import { installMap } from "../../src/services/mapInstall.service.js";
 import { syncSystem } from "../../src/services/sync.service.js";

@@ -1,4 +1,4 @@
-// Tests the services after a start with an unreadable store. The clock starts on January 11 at 07:00.
+/** Tests the services after a start with an unreadable store. The clock starts on January 11 at 07:00. */
 import { reconcileAlarm } from "../../src/services/alarm.service.js";
 import { installFromUrl, installSystem } from "../../src/services/install.service.js";
 import { activatePendingSchedules } from "../../src/services/scheduleSwap.service.js";

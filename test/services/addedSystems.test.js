@@ -1,3 +1,4 @@
+/** Tests systems that are added from a URL or a file. */
 import { parseFeedUrl } from "../../src/services/addedSystems.js";
 import { installFromFile, installFromUrl } from "../../src/services/install.service.js";
 import { removeSystem } from "../../src/services/systemRemoval.service.js";

@@ -1,4 +1,4 @@
-// Refreshing the advisory cache over loopback HTTP.
+/** Refreshing the advisory cache over loopback HTTP. */
 import { createDevCatalog } from "../../dev/catalog.js";
 import { startStandInServer } from "../../dev/server/index.js";
 import { MAX_STORED_BYTES_PER_SOURCE } from "../../src/config/advisories.js";

@@ -1,4 +1,4 @@
-// Tests setting, cancelling and reconciling the alarm. The clock starts on Monday at 07:00.
+/** Tests setting, cancelling and reconciling the alarm. The clock starts on Monday at 07:00. */
 import { createFakeLinking } from "../../dev/fakes/linking.js";
 import {
   cancelAlarm,

@@ -1,4 +1,4 @@
-// Fails each adapter call of set, replace and cancel in turn, then restarts and reconciles.
+/** Fails each adapter call of set, replace and cancel in turn, then restarts and reconciles. */
 import { cancelAlarm, reconcileAlarm } from "../../src/services/alarm.service.js";
 import {
   collectDeliveryTimes,

@@ -1,3 +1,4 @@
+/** Tests the stall timeout, limits and clean-up of downloads. */
 import { createAppContext } from "../../src/services/appContext.js";
 import { downloadFile } from "../../src/services/download.service.js";
 import { createTestAdapters, listFilePaths } from "../support/testAdapters.js";

@@ -1,3 +1,4 @@
+/** Tests the rows of the Favorites tab. */
 import { findLine, findRootStop } from "../../src/schedule/lookup.js";
 import { buildFavoriteRows, completeRouteRow } from "../../src/services/favoriteRows.js";
 import { createTargetReference } from "../../src/services/favoriteTargets.js";

@@ -1,3 +1,4 @@
+/** Tests the timeout, size limit and errors of HTTP requests. */
 import { createAppContext } from "../../src/services/appContext.js";
 import { sendRequest } from "../../src/services/http.service.js";
 import { createTestAdapters } from "../support/testAdapters.js";

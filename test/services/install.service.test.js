@@ -1,3 +1,4 @@
+/** Tests the install of a system and the clean-up at start-up. */
 import { installSystem } from "../../src/services/install.service.js";
 import { describeFeed, getCurrentPath } from "../support/syncFixtures.js";
 import { listFilePaths } from "../support/testAdapters.js";

@@ -1,3 +1,4 @@
+/** Tests the permission errors and the timeout of a location fix. */
 import { getCurrentPosition } from "../../src/services/location.service.js";
 import { createTestAdapters } from "../support/testAdapters.js";
 import { waitUntil } from "../support/waitUntil.js";

@@ -1,4 +1,4 @@
-// Tests the download, render and deletion of system maps over real files and loopback HTTP.
+/** Tests the download, render and deletion of system maps over real files and loopback HTTP. */
 import { installMap } from "../../src/services/mapInstall.service.js";
 import { deleteSystemMaps } from "../../src/services/systemMaps.service.js";
 import { createPageConnector } from "../support/fakeRendererPage.js";

@@ -1,4 +1,4 @@
-// Tests a feed that starts in the future. The clock starts on January 11 at 07:00.
+/** Tests a feed that starts in the future. The clock starts on January 11 at 07:00. */
 import { getSchedulePath, readScheduleShapes } from "../../src/services/scheduleFile.service.js";
 import { syncSystem } from "../../src/services/sync.service.js";
 import { createTrip } from "../schedule/tripFixtures.js";

@@ -1,4 +1,4 @@
-// The Yelp client over loopback HTTP.
+/** The Yelp client over loopback HTTP. */
 import { createFakePlaces } from "../../dev/fakes/places.js";
 import { startStandInServer } from "../../dev/server/index.js";
 import { fetchNearbyPlaces } from "../../src/services/places.service.js";

@@ -1,4 +1,4 @@
-// Tests how the planner combines the standard search, the extended search and the direct walk.
+/** Tests how the planner combines the standard search, the extended search and the direct walk. */
 import { findNextItinerary, findPlan, searchPlan } from "../../src/services/planner.service.js";
 import { resolveEndpoint } from "../../src/services/plannerEndpoints.js";
 import { findEmptyPlanReason, findRequestProblem } from "../../src/services/plannerProblems.js";

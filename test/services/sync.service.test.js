@@ -1,3 +1,4 @@
+/** Tests sync against each kind of server response. */
 import { syncSystem } from "../../src/services/sync.service.js";
 import { buildFeedZip } from "../support/feedBuilder.js";
 import {

@@ -1,4 +1,4 @@
-// Tests Check, which the rider starts, and the automatic daily check.
+/** Tests Check, which the rider starts, and the automatic daily check. */
 import { checkSystem, runDailyCheck } from "../../src/services/sync.service.js";
 import { MS_PER_DAY } from "../../src/utils/calendarDays.js";
 import {

@@ -1,4 +1,4 @@
-// Tests what happens while a sync is in progress.
+/** Tests what happens while a sync is in progress. */
 import { installFromUrl } from "../../src/services/install.service.js";
 import { syncSystem } from "../../src/services/sync.service.js";
 import { removeSystem } from "../../src/services/systemRemoval.service.js";

@@ -1,3 +1,4 @@
+/** Tests how a store loads, saves and recovers its state. */
 import * as v from "valibot";
 import { createFakeStorage } from "../../dev/fakes/storage.js";
 import { createPersistedStore } from "../../src/store/persistedStore.js";

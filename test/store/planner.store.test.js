@@ -1,4 +1,4 @@
-// Tests the list of recent searches.
+/** Tests the list of recent searches. */
 import { addRecentSearch } from "../../src/store/planner.store.js";
 
 /** Adds one search for each `[systemId, landmarkId]` and returns the landmark ids, newest first. */

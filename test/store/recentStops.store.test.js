@@ -1,3 +1,4 @@
+/** Tests the list of recent stops. */
 import { addRecentStop } from "../../src/store/recentStops.store.js";
 
 function createEntry(stopId, mode = "bus") {

@@ -1,5 +1,7 @@
-// `node test/storedFormats/generateFixture.js <directory>` uses the app's services on a small synthetic feed and
-// replaces `storage/` and `files/` in that directory with what they stored. Never regenerate a released version.
+/**
+ * `node test/storedFormats/generateFixture.js <directory>` uses the app's services on a small synthetic feed and
+ * replaces `storage/` and `files/` in that directory with what they stored. Never regenerate a released version.
+ */
 import { cpSync, mkdirSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { fileURLToPath } from "node:url";

@@ -1,4 +1,4 @@
-// Opens what version 1 of each format stored. After a release, a failure here calls for a migration.
+/** Opens what version 1 of each format stored. After a release, a failure here calls for a migration. */
 import { cpSync, existsSync, readdirSync, readFileSync } from "node:fs";
 import { basename, join } from "node:path";
 import { fileURLToPath } from "node:url";

@@ -1,4 +1,4 @@
-// Advisory pages in TheBus's markup, GTFS-realtime alerts, and a loopback server that serves them as sources.
+/** Advisory pages in TheBus's markup, GTFS-realtime alerts, and a loopback server that serves them as sources. */
 import { encodeFields } from "../../dev/server/realtimeAlerts.js";
 import { startTestServer } from "./testServer.js";
 

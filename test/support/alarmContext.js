@@ -1,4 +1,4 @@
-// An app context for the tests of the alarm service. The clock starts on Monday at 07:00.
+/** An app context for the tests of the alarm service. The clock starts on Monday at 07:00. */
 import { setAlarm } from "../../src/services/alarm.service.js";
 import { createAppContext } from "../../src/services/appContext.js";
 import { MS_PER_DAY } from "../../src/utils/calendarDays.js";

@@ -1,4 +1,4 @@
-// Reaches and uses the alarm sheet in screen tests. The clock starts on Monday at 07:00.
+/** Reaches and uses the alarm sheet in screen tests. The clock starts on Monday at 07:00. */
 import "./bottomSheetMock.js";
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildStops, buildTrip } from "./plannerFixtures.js";

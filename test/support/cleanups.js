@@ -1,4 +1,4 @@
-// Releases the resources of a test, such as servers and temporary directories, when the test ends.
+/** Releases the resources of a test, such as servers and temporary directories, when the test ends. */
 const cleanups = [];
 
 /** Runs `cleanup` after the current test. Cleanups run in reverse order of registration. */

@@ -1,4 +1,4 @@
-// A fake of the map renderer page, which needs a browser. The screenshot scenario runs the real one.
+/** A fake of the map renderer page, which needs a browser. The screenshot scenario runs the real one. */
 
 const DEFAULT_METHODS = {
   appendChunk() {},

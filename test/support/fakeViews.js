@@ -1,4 +1,4 @@
-// Fakes of the native-only views. Each renders an empty View that carries its props, so `fireEvent` reaches them.
+/** Fakes of the native-only views. Each renders an empty View that carries its props, so `fireEvent` reaches them. */
 import { fireEvent, screen } from "@testing-library/react-native";
 import { useEffect, useImperativeHandle, useState } from "react";
 import { View } from "react-native";

@@ -1,4 +1,4 @@
-// A rendered app with a bus line, a rail line and one favorite, which a test damages and restarts.
+/** A rendered app with a bus line, a rail line and one favorite, which a test damages and restarts. */
 import { createTrip } from "../schedule/tripFixtures.js";
 import { renderFavorites } from "./favoritesScreen.js";
 

@@ -1,4 +1,4 @@
-// What a rider does with stars and in the Favorites tab.
+/** What a rider does with stars and in the Favorites tab. */
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { fireLayoutEvents, fireSwipe } from "./gestures.js";

@@ -1,4 +1,4 @@
-// Drives gestures and layout in screen tests, through the real gesture-handler and reanimated.
+/** Drives gestures and layout in screen tests, through the real gesture-handler and reanimated. */
 import { act, screen } from "@testing-library/react-native";
 import { GestureDetector, State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";

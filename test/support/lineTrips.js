@@ -1,4 +1,4 @@
-// A short form for trips whose stop order matters.
+/** A short form for trips whose stop order matters. */
 
 const STOP_INTERVAL_MIN = 10;
 

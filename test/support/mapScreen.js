@@ -1,4 +1,4 @@
-// Opens and reads the Map tab and the system map viewer in screen tests.
+/** Opens and reads the Map tab and the system map viewer in screen tests. */
 import { screen } from "@testing-library/react-native";
 import { getAnimatedStyle } from "react-native-reanimated";
 import { fireLayoutEvents } from "./gestures.js";

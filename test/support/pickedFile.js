@@ -1,4 +1,4 @@
-// A zip as the document picker hands it over.
+/** A zip as the document picker hands it over. */
 import { writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { pathToFileURL } from "node:url";

@@ -1,4 +1,4 @@
-// A loopback server that answers in the format of Yelp's business search.
+/** A loopback server that answers in the format of Yelp's business search. */
 import { startTestServer } from "./testServer.js";
 
 export const SEARCH_PATH = "/v3/businesses/search";

@@ -1,4 +1,4 @@
-// Short descriptions of stops and trips for the planner's tests.
+/** Short descriptions of stops and trips for the planner's tests. */
 import { METERS_PER_DEGREE } from "../../src/utils/geo.js";
 
 /** Returns the position `northM` meters north of the feed builder's first stop. */

@@ -1,4 +1,4 @@
-// Opens and reads the Route tab in screen tests.
+/** Opens and reads the Route tab in screen tests. */
 import { fireEvent, screen } from "@testing-library/react-native";
 import { getPlannerPath } from "../../src/utils/plannerPaths.js";
 import { buildStopEndpoint } from "./plannerFixtures.js";

@@ -1,4 +1,4 @@
-// Renders the whole app, with its real router, routes and services, over the test adapters.
+/** Renders the whole app, with its real router, routes and services, over the test adapters. */
 import { render, screen } from "@testing-library/react-native";
 import { createURL, getLinkingURL } from "expo-linking";
 import { createApp } from "../../src/createApp.js";

@@ -1,4 +1,4 @@
-// What a rider does and reads on any screen, by role and accessibility label.
+/** What a rider does and reads on any screen, by role and accessibility label. */
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { confirmPicker } from "./fakeViews.js";
 

@@ -1,4 +1,4 @@
-// Opens and reads Stop detail in screen tests.
+/** Opens and reads Stop detail in screen tests. */
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "./renderApp.js";
 import { getLabels } from "./screenActions.js";

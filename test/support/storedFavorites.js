@@ -1,4 +1,4 @@
-// One favorite of each kind, saved as the star saves it.
+/** One favorite of each kind, saved as the star saves it. */
 import { createTargetReference } from "../../src/services/favoriteTargets.js";
 import { insertFavorite } from "../../src/store/favorites.store.js";
 

@@ -1,4 +1,4 @@
-// Feeds, server routes and queries for the tests of sync.
+/** Feeds, server routes and queries for the tests of sync. */
 import { findDepartures } from "../../src/schedule/departures.js";
 import { installSystem } from "../../src/services/install.service.js";
 import { getSchedulePath, readScheduleFile } from "../../src/services/scheduleFile.service.js";

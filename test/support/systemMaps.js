@@ -1,4 +1,4 @@
-// A system map that a loopback server serves.
+/** A system map that a loopback server serves. */
 import { startTestServer } from "./testServer.js";
 
 export const MAP_PATH = "/SystemMap/SystemMap20260701.pdf";

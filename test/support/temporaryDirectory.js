@@ -1,4 +1,4 @@
-// Temporary directories that last for one test.
+/** Temporary directories that last for one test. */
 import { mkdtempSync } from "node:fs";
 import { rm } from "node:fs/promises";
 import { tmpdir } from "node:os";

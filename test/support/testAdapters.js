@@ -1,4 +1,4 @@
-// The adapters of one test: real SQLite, files and HTTP in a temporary directory, and fakes for the device.
+/** The adapters of one test: real SQLite, files and HTTP in a temporary directory, and fakes for the device. */
 import { createNodeDatabase } from "../../dev/adapters/node/database.js";
 import { createNodeDownloader } from "../../dev/adapters/node/downloader.js";
 import { createNodeFileSystem } from "../../dev/adapters/node/fileSystem.js";

@@ -1,4 +1,4 @@
-// A loopback HTTP server that lasts for one test.
+/** A loopback HTTP server that lasts for one test. */
 import { once } from "node:events";
 import { createServer } from "node:http";
 import { registerCleanup } from "./cleanups.js";

@@ -1,4 +1,4 @@
-// A transit system whose feed a loopback server serves, and an app context in which it is installed.
+/** A transit system whose feed a loopback server serves, and an app context in which it is installed. */
 import { createAppContext } from "../../src/services/appContext.js";
 import { installSystem } from "../../src/services/install.service.js";
 import { startApp } from "../../src/services/startup.service.js";

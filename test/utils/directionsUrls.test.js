@@ -1,3 +1,4 @@
+/** Tests the directions URL of each platform. */
 import { getDirectionsUrl } from "../../src/utils/directionsUrls.js";
 
 const DESTINATION = { lat: 21.3, lon: -157.85 };

@@ -1,3 +1,4 @@
+/** Tests the title case of feed names. */
 import { formatLineName, formatName } from "../../src/utils/displayNames.js";
 
 test.each([

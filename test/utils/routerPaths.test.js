@@ -1,3 +1,4 @@
+/** Tests the encoding of route parameters. */
 import fc from "fast-check";
 import {
   decodeIdParameter,

@@ -1,3 +1,4 @@
+/** Tests the common supersequence of sequences. */
 import fc from "fast-check";
 import { mergeSequences } from "../../src/utils/sequenceMerge.js";
 

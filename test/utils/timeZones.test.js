@@ -1,3 +1,4 @@
+/** Tests conversions between instants and local time. */
 import fc from "fast-check";
 import { DateTime } from "luxon";
 import { formatIsoDate, parseDay } from "../../src/utils/calendarDays.js";

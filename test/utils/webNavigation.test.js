@@ -1,4 +1,4 @@
-// Where a navigation of the web view goes.
+/** Where a navigation of the web view goes. */
 import { getNavigationAction, listSiteHosts } from "../../src/utils/webNavigation.js";
 
 const SITE_HOSTS = listSiteHosts(["https://www.transit.example/fares", ""]);

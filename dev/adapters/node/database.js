@@ -1,4 +1,4 @@
-// The database adapter under Node: better-sqlite3 behind the asynchronous interface of the phone's adapter.
+/** The database adapter under Node: better-sqlite3 behind the asynchronous interface of the phone's adapter. */
 import { mkdir } from "node:fs/promises";
 import { dirname, join } from "node:path";
 import Database from "better-sqlite3";

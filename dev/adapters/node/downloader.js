@@ -1,5 +1,7 @@
-// The download adapter under Node. Like the phone's, it returns no status or headers, and like Android's, it leaves
-// a partial file after a failure.
+/**
+ * The download adapter under Node. Like the phone's, it returns no status or headers, and like Android's, it leaves
+ * a partial file after a failure.
+ */
 import { open } from "node:fs/promises";
 import { join } from "node:path";
 import { createNodeHttp } from "./http.js";

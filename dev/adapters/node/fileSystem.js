@@ -1,4 +1,4 @@
-// The file system adapter under Node. Every path is relative to `rootDirectory`.
+/** The file system adapter under Node. Every path is relative to `rootDirectory`. */
 import { closeSync, fstatSync, openSync, readSync } from "node:fs";
 import { copyFile, mkdir, readdir, readFile, rm, stat, statfs, writeFile } from "node:fs/promises";
 import { join } from "node:path";

@@ -1,4 +1,4 @@
-// The HTTP adapter under Node: axios over Node's own HTTP client, never through a proxy.
+/** The HTTP adapter under Node: axios over Node's own HTTP client, never through a proxy. */
 import axios from "axios";
 
 export function createNodeHttp() {

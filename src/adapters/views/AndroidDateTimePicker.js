@@ -1,4 +1,4 @@
-// Android's own date or time dialog, open while this component is mounted. The dialog uses the system's language.
+/** Android's own date or time dialog, open while this component is mounted. The dialog uses the system's language. */
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { useEffect, useEffectEvent } from "react";
 

@@ -1,4 +1,4 @@
-// iOS's calendar or time wheels in a sheet with Cancel and Done, open while this component is mounted.
+/** iOS's calendar or time wheels in a sheet with Cancel and Done, open while this component is mounted. */
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { useState } from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";

@@ -1,4 +1,4 @@
-// The web view that runs the bundled map renderer page.
+/** The web view that runs the bundled map renderer page. */
 import { Asset } from "expo-asset";
 import { useEffect, useState } from "react";
 

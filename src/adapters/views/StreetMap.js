@@ -1,4 +1,4 @@
-// A static street map with pins and paths, over react-native-maps.
+/** A static street map with pins and paths, over react-native-maps. */
 import Constants from "expo-constants";
 import { PixelRatio, Platform, StyleSheet } from "react-native";
 import MapView, { Marker, Polyline } from "react-native-maps";

@@ -1,4 +1,4 @@
-// Tests the life cycle of Android's date and time dialog against a mock of the library.
+/** Tests the life cycle of Android's date and time dialog against a mock of the library. */
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { render, screen } from "@testing-library/react-native";
 import { AndroidDateTimePicker } from "../../../src/adapters/views/AndroidDateTimePicker.js";

@@ -1,4 +1,4 @@
-// Tests the iOS picker sheet over the library's own JavaScript.
+/** Tests the iOS picker sheet over the library's own JavaScript. */
 import DateTimePicker from "@react-native-community/datetimepicker";
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { IosDateTimePicker } from "../../../src/adapters/views/IosDateTimePicker.js";

@@ -1,4 +1,4 @@
-// Tests the street map against the limits of react-native-maps on Android.
+/** Tests the street map against the limits of react-native-maps on Android. */
 import { render, screen } from "@testing-library/react-native";
 import Constants from "expo-constants";
 import { PixelRatio, Platform } from "react-native";

@@ -1,4 +1,4 @@
-// Tests that the Node database adapter behaves like expo-sqlite where the two libraries differ.
+/** Tests that the Node database adapter behaves like expo-sqlite where the two libraries differ. */
 import { registerCleanup } from "../../support/cleanups.js";
 import { createTestAdapters } from "../../support/testAdapters.js";
 

@@ -1,4 +1,4 @@
-// Tests the Node download adapter against a loopback server.
+/** Tests the Node download adapter against a loopback server. */
 import { createTestAdapters } from "../../support/testAdapters.js";
 import { createStalledRoute, startTestServer } from "../../support/testServer.js";
 

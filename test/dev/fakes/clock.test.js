@@ -1,4 +1,4 @@
-// Tests the timers of the fake clock.
+/** Tests the timers of the fake clock. */
 import { createFakeClock } from "../../../dev/fakes/clock.js";
 
 test("fires due timers in time order, including one that a callback sets", () => {

@@ -1,4 +1,4 @@
-// Wraps the file, database, download and storage adapters, and injects a fault at one of their operations.
+/** Wraps the file, database, download and storage adapters, and injects a fault at one of their operations. */
 import { cpSync } from "node:fs";
 import { fileURLToPath } from "node:url";
 import { createTestAdapters } from "../../support/testAdapters.js";

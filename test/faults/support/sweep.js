@@ -1,4 +1,4 @@
-// Runs a workflow once for each of its operations and each fault kind, and checks the state after a restart.
+/** Runs a workflow once for each of its operations and each fault kind, and checks the state after a restart. */
 import {
   getSchedulePath,
   readScheduleFile,

@@ -1,5 +1,7 @@
-// Jest setup of the screens project: a call of console.error or console.warn fails the test.
-// A test that expects one replaces the method with `jest.spyOn(console, "error").mockImplementation()`.
+/**
+ * Jest setup of the screens project: a call of console.error or console.warn fails the test. A test that expects one
+ * replaces the method with `jest.spyOn(console, "error").mockImplementation()`.
+ */
 import { format } from "node:util";
 
 const messages = [];

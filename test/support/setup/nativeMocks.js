@@ -1,4 +1,4 @@
-// Jest setup of the screens project: replaces what only Metro, the layout engine or the operating system provides.
+/** Jest setup of the screens project: replaces what only Metro, the layout engine or the operating system provides. */
 import { setUpTests } from "react-native-reanimated";
 
 jest.mock("../../../src/routeContext.js", () => jest.requireActual("./routeContext.js"));

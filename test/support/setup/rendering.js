@@ -1,4 +1,4 @@
-// Jest setup of the screens project: rendering on real timers, with real asynchronous input and output.
+/** Jest setup of the screens project: rendering on real timers, with real asynchronous input and output. */
 import { timeoutManager } from "@tanstack/react-query";
 import { configure } from "@testing-library/react-native";
 

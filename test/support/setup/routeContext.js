@@ -1,4 +1,4 @@
-// The equivalent of Metro's `require.context("../app")`, built from the file system.
+/** The equivalent of Metro's `require.context("../app")`, built from the file system. */
 import { readdirSync } from "node:fs";
 import { join, sep } from "node:path";
 
