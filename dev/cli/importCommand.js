@@ -3,7 +3,7 @@ import { rename } from "node:fs/promises";
 import { readFeedFile } from "../../src/services/feedFile.service.js";
 import { runWithFile } from "../../src/services/files.service.js";
 import { deleteScheduleFile, writeScheduleFile } from "../../src/services/scheduleFile.service.js";
-import { toStorageError } from "../../src/services/storageErrors.js";
+import { convertToStorageError } from "../../src/services/storageErrors.js";
 import { AppError } from "../../src/utils/AppError.js";
 import { createFileContext } from "./fileContext.js";
 import { printJson } from "./output.js";
@@ -31,7 +31,7 @@ export async function runImportCommand(feedPath, databasePath) {
     await rename(temporary.absolutePath, output.absolutePath);
   } catch (error) {
     await deleteScheduleFile(temporary.context, temporary.path);
-    throw toStorageError(error);
+    throw convertToStorageError(error);
   }
   const { schedule } = feed;
   printJson({

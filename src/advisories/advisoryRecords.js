@@ -5,11 +5,12 @@ import { MAX_BODY_LENGTH, MAX_STORED_BYTES_PER_SOURCE, MAX_TITLE_LENGTH } from "
 import { AppError } from "../utils/AppError.js";
 
 export function createUnrecognizedError(message, cause) {
-  return new AppError("UNRECOGNIZED_REPLY", message, { cause });
+  return new AppError("UNRECOGNIZED_RESPONSE", message, { cause });
 }
 
 export function assertMaxLength(name, items, maxLength) {
-  if (items.length > maxLength) throw createUnrecognizedError(`the reply has more than ${maxLength} ${name}`);
+  if (items.length > maxLength)
+    throw createUnrecognizedError(`the response has more than ${maxLength} ${name}`);
 }
 
 /** Returns the translations of `text`, whose language is not declared. */

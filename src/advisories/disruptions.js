@@ -51,7 +51,7 @@ function createDisruption({ heading, textRows }, { url, fetchedAt }) {
   });
 }
 
-/** Returns the advisories of the page, and none only if it says so. Throws UNRECOGNIZED_REPLY for any other page. */
+/** Returns the advisories of the page, and none only if it says so. Throws UNRECOGNIZED_RESPONSE for any other page. */
 export function parseDisruptions(html, { url, fetchedAt }) {
   const { rows, cards } = parseHtmlPage(html);
   const notices = cards.flatMap(splitNotices);

@@ -1,4 +1,4 @@
-/** Reduces an HTML reply to its rows of visible text and its links. */
+/** Reduces an HTML response to its rows of visible text and its links. */
 import { isomorphicDecode, legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
 import { Parser } from "htmlparser2";
 import { assertMaxLength, createUnrecognizedError } from "./advisoryRecords.js";
@@ -18,7 +18,7 @@ const BLOCK_TAG = /^(p|div|li|tr|td|th|dd|dt|h[1-6]|hr|section|article|main|bloc
 const IGNORED_TAG = /^(title|script|style|template|noscript|nav|header|footer)$/;
 const HIDDEN_STYLE = /display:\s*none/i;
 
-/** Returns the text of a reply of `sendRequest`. */
+/** Returns the text of a response of `sendRequest`. */
 export function decodeHtml({ headers, bytes }) {
   const declaration =
     HEADER_CHARSET.exec(headers["content-type"] ?? "") ??

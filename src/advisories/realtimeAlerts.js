@@ -89,7 +89,7 @@ function decodeFeed(bytes, url) {
   }
 }
 
-/** Returns the advisories of a complete alert feed. Throws UNRECOGNIZED_REPLY for any other `bytes`. */
+/** Returns the advisories of a complete alert feed. Throws UNRECOGNIZED_RESPONSE for any other `bytes`. */
 export function parseRealtimeAlerts(bytes, { url, fetchedAt }) {
   const { header: { version = "", incrementality = FULL_DATASET } = {}, entities = [] } = decodeFeed(
     bytes,

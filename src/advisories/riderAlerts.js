@@ -22,7 +22,7 @@ function getUploadDayStart(ticks) {
 
 /**
  * Returns `{ ticks, title, url }` for each distinct alert, and none only if the page says so. Every `url` is on the
- * origin of `listingUrl`. Throws UNRECOGNIZED_REPLY for any other page.
+ * origin of `listingUrl`. Throws UNRECOGNIZED_RESPONSE for any other page.
  */
 export function parseAlertLinks(html, listingUrl) {
   const { rows, links } = parseHtmlPage(html);
@@ -51,7 +51,7 @@ export function createRiderAlert({ ticks, title, url }, detailFields) {
   });
 }
 
-/** Returns `{ body, selectors }` of the detail page of `link`. Throws UNRECOGNIZED_REPLY for any other page. */
+/** Returns `{ body, selectors }` of the detail page of `link`. Throws UNRECOGNIZED_RESPONSE for any other page. */
 export function parseAlertDetail(html, link) {
   const body = parseHtmlPage(html)
     .rows.filter(({ text }) => text !== link.title)

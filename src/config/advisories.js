@@ -2,7 +2,7 @@
 import { MS_PER_MINUTE } from "../utils/calendarDays.js";
 
 export const ADVISORY_TIMEOUT_MS = 15_000;
-export const MAX_REPLY_BYTES = 1_000_000;
+export const MAX_RESPONSE_BYTES = 1_000_000;
 
 /** Requests for detail pages in one refresh of a source, and how many of them run at once. */
 export const MAX_DETAIL_REQUEST_COUNT = 20;

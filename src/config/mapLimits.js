@@ -8,7 +8,7 @@ export const MAX_MAP_PIXEL_COUNT = 120_000_000;
 export const MAX_MAP_INDEX_BYTES = 2_000_000;
 export const MAP_INDEX_TIMEOUT_MS = 15_000;
 
-/** The wait for each reply of the renderer. */
+/** The wait for each response of the renderer. */
 export const MAP_RENDER_TIMEOUT_MS = 90_000;
 
 export const MAX_MAP_ZOOM = 6;

@@ -53,19 +53,19 @@ const METHODS = {
   },
 };
 
-function sendReply(reply) {
-  window.ReactNativeWebView.postMessage(JSON.stringify(reply));
+function sendResponse(response) {
+  window.ReactNativeWebView.postMessage(JSON.stringify(response));
 }
 
 async function handleRequest(event) {
   const { id, method, parameters } = JSON.parse(event.data);
   try {
-    sendReply({ id, result: await METHODS[method](parameters) });
+    sendResponse({ id, result: await METHODS[method](parameters) });
   } catch (error) {
-    sendReply({ id, error: String(error) });
+    sendResponse({ id, error: String(error) });
   }
 }
 
 // iOS dispatches a message on the window and Android on the document. The capture phase receives both.
 window.addEventListener("message", handleRequest, { capture: true });
-window.addEventListener("load", () => sendReply({ id: 0 }));
+window.addEventListener("load", () => sendResponse({ id: 0 }));

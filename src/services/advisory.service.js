@@ -4,13 +4,13 @@ import { limitAdvisories } from "../advisories/advisoryRecords.js";
 import { findSnapshot } from "../store/advisories.store.js";
 import { findInstalledSystem } from "../store/systems.store.js";
 import { fetchSourceAdvisories } from "./advisoryFetch.service.js";
-import { toStorageError } from "./storageErrors.js";
+import { convertToStorageError } from "./storageErrors.js";
 
 async function updateSnapshots(context, getSnapshots) {
   try {
     await context.stores.advisories.update((state) => ({ snapshots: getSnapshots(state) }));
   } catch (error) {
-    throw toStorageError(error);
+    throw convertToStorageError(error);
   }
 }
 

@@ -7,23 +7,23 @@ import {
   ADVISORY_TIMEOUT_MS,
   DETAIL_CONCURRENCY,
   MAX_DETAIL_REQUEST_COUNT,
-  MAX_REPLY_BYTES,
+  MAX_RESPONSE_BYTES,
 } from "../config/advisories.js";
 import { AppError } from "../utils/AppError.js";
 import { sendRequest } from "./http.service.js";
 
-function fetchReply(context, url) {
+function fetchResponse(context, url) {
   return sendRequest(context, {
     url,
     timeoutMs: ADVISORY_TIMEOUT_MS,
-    maxBytes: MAX_REPLY_BYTES,
-    // A reply from the phone's HTTP cache would be older than its `fetchedAt`.
+    maxBytes: MAX_RESPONSE_BYTES,
+    // A response from the phone's HTTP cache would be older than its `fetchedAt`.
     headers: { "Cache-Control": "no-cache" },
   });
 }
 
 async function fetchHtml(context, url) {
-  return decodeHtml(await fetchReply(context, url));
+  return decodeHtml(await fetchResponse(context, url));
 }
 
 async function fetchDisruptions(context, request) {
@@ -31,7 +31,7 @@ async function fetchDisruptions(context, request) {
 }
 
 async function fetchRealtimeAlerts(context, request) {
-  return parseRealtimeAlerts((await fetchReply(context, request.url)).bytes, request);
+  return parseRealtimeAlerts((await fetchResponse(context, request.url)).bytes, request);
 }
 
 /** An alert whose detail page fails or exceeds the request limit keeps its cached body and `fetchedAt`. */
@@ -72,7 +72,7 @@ const FETCHERS_BY_FORMAT = {
   "gtfs-realtime": fetchRealtimeAlerts,
 };
 
-/** Throws UNRECOGNIZED_REPLY or an error of `sendRequest`. */
+/** Throws UNRECOGNIZED_RESPONSE or an error of `sendRequest`. */
 export function fetchSourceAdvisories(context, { format, url }, { fetchedAt, cachedAdvisories }) {
   return FETCHERS_BY_FORMAT[format](context, { url, fetchedAt, cachedAdvisories });
 }

@@ -1,8 +1,8 @@
 /** Downloads a file with a stall timeout, a size limit, a free-space check and clean-up. */
 import { STALL_TIMEOUT_MS } from "../config/timeouts.js";
 import { assertFreeSpace, discardPath } from "./files.service.js";
-import { assertOnline, createSizeLimitError, toNetworkError } from "./networkErrors.js";
-import { isDiskFullError, toStorageError } from "./storageErrors.js";
+import { assertOnline, createSizeLimitError, convertToNetworkError } from "./networkErrors.js";
+import { isDiskFullError, convertToStorageError } from "./storageErrors.js";
 import { runWithTimeout } from "./timeouts.js";
 
 /** With no Content-Length, progress approaches 1 and passes one half at this byte count. */
@@ -54,6 +54,6 @@ export async function downloadFile(context, { url, path, maxBytes, signal, onPro
     );
   } catch (error) {
     await discardPath(context, path);
-    throw isDiskFullError(error) ? toStorageError(error) : toNetworkError(context, url, error);
+    throw isDiskFullError(error) ? convertToStorageError(error) : convertToNetworkError(context, url, error);
   }
 }

@@ -2,8 +2,8 @@
 import { sendRequest } from "./http.service.js";
 
 const HEAD_TIMEOUT_MS = 10_000;
-/** A reply to HEAD has no body, but some HTTP stacks follow a redirect with GET. */
-const MAX_REPLY_BYTES = 100_000;
+/** A response to HEAD has no body, but some HTTP stacks follow a redirect with GET. */
+const MAX_RESPONSE_BYTES = 100_000;
 /** Without these, iOS may answer from its URL cache. A query parameter would break a signed URL. */
 const NO_CACHE_HEADERS = { "Cache-Control": "no-cache, no-store", Pragma: "no-cache" };
 
@@ -26,7 +26,7 @@ export async function fetchValidators(context, url, signal) {
       method: "HEAD",
       headers: NO_CACHE_HEADERS,
       timeoutMs: HEAD_TIMEOUT_MS,
-      maxBytes: MAX_REPLY_BYTES,
+      maxBytes: MAX_RESPONSE_BYTES,
       signal,
     });
     return parseValidators(headers);

@@ -1,10 +1,10 @@
-/** HTTP requests for small replies, with a timeout and a size limit. */
-import { assertOnline, createSizeLimitError, toNetworkError } from "./networkErrors.js";
+/** HTTP requests for small responses, with a timeout and a size limit. */
+import { assertOnline, createSizeLimitError, convertToNetworkError } from "./networkErrors.js";
 import { runWithTimeout } from "./timeouts.js";
 
 /**
  * Sends one request and returns `{ status, headers, bytes }`. Options other than the named ones go to axios. It
- * throws OFFLINE, REQUEST_FAILED (with `details.status`, if a reply came), TIMEOUT, LIMIT_EXCEEDED or CANCELLED.
+ * throws OFFLINE, REQUEST_FAILED (with `details.status`, if a response came), TIMEOUT, LIMIT_EXCEEDED or CANCELLED.
  */
 export async function sendRequest(context, { url, timeoutMs, maxBytes, signal, ...axiosOptions }) {
   async function runRequest(task) {
@@ -27,6 +27,6 @@ export async function sendRequest(context, { url, timeoutMs, maxBytes, signal, .
   try {
     return await runWithTimeout(context, { taskName: `request for ${url}`, timeoutMs, signal }, runRequest);
   } catch (error) {
-    throw toNetworkError(context, url, error);
+    throw convertToNetworkError(context, url, error);
   }
 }

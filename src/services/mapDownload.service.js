@@ -7,7 +7,7 @@ import { throwIfCancelled } from "../utils/cancellation.js";
 import { downloadFile } from "./download.service.js";
 import { discardPath, runWithFile } from "./files.service.js";
 import { sendRequest } from "./http.service.js";
-import { toStorageError } from "./storageErrors.js";
+import { convertToStorageError } from "./storageErrors.js";
 import { getMapPaths } from "./systemMaps.service.js";
 
 /** A server answers a URL that is gone with an error status or with a web page. */
@@ -43,7 +43,7 @@ async function downloadMapFromUrl(context, url, { systemId, asset, signal, onPro
     return map;
   } catch (error) {
     if (context.stores.maps.isAuthoritative()) await discardPath(context, directory);
-    throw toStorageError(error);
+    throw convertToStorageError(error);
   }
 }
 

@@ -6,7 +6,7 @@ import { findMap } from "../store/maps.store.js";
 import { AppError } from "../utils/AppError.js";
 import { throwIfCancelled } from "../utils/cancellation.js";
 import { assertFreeSpace, discardPath, runWithFile } from "./files.service.js";
-import { toStorageError } from "./storageErrors.js";
+import { convertToStorageError } from "./storageErrors.js";
 import { getMapPaths, getTilePath } from "./systemMaps.service.js";
 
 /** The source is sent in parts of this size, so the app never holds all of it. */
@@ -88,6 +88,6 @@ export async function renderMap(context, map, { channel, signal, onProgress }) {
     }));
   } catch (error) {
     if (context.stores.maps.isAuthoritative()) await discardPath(context, tileDirectory);
-    throw toStorageError(error);
+    throw convertToStorageError(error);
   }
 }

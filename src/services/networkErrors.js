@@ -13,7 +13,7 @@ export function createSizeLimitError(url, byteCount, maxBytes) {
 }
 
 /** Returns `error` if it is an AppError, and otherwise OFFLINE or REQUEST_FAILED with it as the cause. */
-export function toNetworkError(context, url, error) {
+export function convertToNetworkError(context, url, error) {
   if (error instanceof AppError) return error;
   const code = context.adapters.connectivity.isOnline() ? "REQUEST_FAILED" : "OFFLINE";
   return new AppError(code, `request for ${url} failed: ${error.message}`, {

@@ -6,17 +6,17 @@ import { isWebUrl } from "../utils/urls.js";
 import { sendRequest } from "./http.service.js";
 
 const SEARCH_TIMEOUT_MS = 8000;
-const MAX_REPLY_BYTES = 500_000;
+const MAX_RESPONSE_BYTES = 500_000;
 const MAX_PLACE_COUNT = 10;
 const SEARCH_PARAMETERS = {
   radius: 800,
   categories: "restaurants,food,arts,landmarks,parks,beaches",
   sort_by: "distance",
-  // More than are shown, because closed businesses are removed from the reply.
+  // More than are shown, because closed businesses are removed from the response.
   limit: 2 * MAX_PLACE_COUNT,
 };
 
-const REPLY_SCHEMA = v.object({ businesses: v.array(v.unknown()) });
+const RESPONSE_SCHEMA = v.object({ businesses: v.array(v.unknown()) });
 const BUSINESS_SCHEMA = v.object({
   id: v.string(),
   name: v.pipe(v.string(), v.trim(), v.nonEmpty()),
@@ -28,11 +28,11 @@ const BUSINESS_SCHEMA = v.object({
 
 function parseBusinesses(bytes, url) {
   try {
-    const { businesses } = v.parse(REPLY_SCHEMA, JSON.parse(utf8toStringLoose(bytes)));
+    const { businesses } = v.parse(RESPONSE_SCHEMA, JSON.parse(utf8toStringLoose(bytes)));
     const results = businesses.map((business) => v.safeParse(BUSINESS_SCHEMA, business));
     return results.filter(({ success }) => success).map(({ output }) => output);
   } catch (error) {
-    throw new AppError("UNRECOGNIZED_REPLY", `${url} sent no search result: ${error.message}`, {
+    throw new AppError("UNRECOGNIZED_RESPONSE", `${url} sent no search result: ${error.message}`, {
       cause: error,
     });
   }
@@ -40,7 +40,7 @@ function parseBusinesses(bytes, url) {
 
 /**
  * Resolves to at most 10 `{ id, name, category, distanceM, url }` near the stop at `lat` and `lon`, nearest first.
- * An unknown `distanceM` is null. Throws UNRECOGNIZED_REPLY or an error of `sendRequest`.
+ * An unknown `distanceM` is null. Throws UNRECOGNIZED_RESPONSE or an error of `sendRequest`.
  */
 export async function fetchNearbyPlaces(context, { lat, lon }, signal) {
   const { searchUrl, apiKey } = context.adapters.places;
@@ -49,7 +49,7 @@ export async function fetchNearbyPlaces(context, { lat, lon }, signal) {
     params: { latitude: lat, longitude: lon, ...SEARCH_PARAMETERS },
     headers: { Authorization: `Bearer ${apiKey}` },
     timeoutMs: SEARCH_TIMEOUT_MS,
-    maxBytes: MAX_REPLY_BYTES,
+    maxBytes: MAX_RESPONSE_BYTES,
     signal,
   });
   return parseBusinesses(bytes, searchUrl)

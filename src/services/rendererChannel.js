@@ -1,6 +1,6 @@
 /**
  * Requests to the map renderer's web view, one at a time. A request is the JSON `{ id, method, parameters }`, and
- * its reply is `{ id, result }` or `{ id, error }`. The page announces that it has loaded with the id 0.
+ * its response is `{ id, result }` or `{ id, error }`. The page announces that it has loaded with the id 0.
  */
 import { MAP_RENDER_TIMEOUT_MS } from "../config/mapLimits.js";
 import { AppError } from "../utils/AppError.js";
@@ -14,7 +14,7 @@ import { startForegroundTimer } from "./timeouts.js";
 export function createRendererChannel(context, signal) {
   let view = null;
   let lastRequestId = 0;
-  let lastReply = null;
+  let lastResponse = null;
   let closingError = null;
   let notifyChange = null;
 
@@ -28,31 +28,31 @@ export function createRendererChannel(context, signal) {
   }
 
   function handleMessage(text) {
-    const reply = JSON.parse(text);
-    if (reply.id !== lastRequestId)
-      return handleFailure(`reply id must be ${lastRequestId}, got ${reply.id}`);
-    if ("error" in reply) return handleFailure(reply.error);
-    lastReply = reply;
+    const response = JSON.parse(text);
+    if (response.id !== lastRequestId)
+      return handleFailure(`response id must be ${lastRequestId}, got ${response.id}`);
+    if ("error" in response) return handleFailure(response.error);
+    lastResponse = response;
     notifyChange?.();
   }
 
-  async function waitForReply() {
-    if (!closingError && lastReply?.id !== lastRequestId) {
+  async function waitForResponse() {
+    if (!closingError && lastResponse?.id !== lastRequestId) {
       const { stopTimer } = startForegroundTimer(context, MAP_RENDER_TIMEOUT_MS, () =>
-        handleFailure(`no reply within ${MAP_RENDER_TIMEOUT_MS} ms`),
+        handleFailure(`no response within ${MAP_RENDER_TIMEOUT_MS} ms`),
       );
       await new Promise((resolve) => (notifyChange = resolve));
       stopTimer();
     }
     if (closingError) throw closingError;
-    return lastReply.result;
+    return lastResponse.result;
   }
 
   async function callMethod(method, parameters) {
     // The first request waits here for the page to load.
-    await waitForReply();
+    await waitForResponse();
     view.postMessage(JSON.stringify({ id: ++lastRequestId, method, parameters }));
-    return waitForReply();
+    return waitForResponse();
   }
 
   if (signal?.aborted) closeChannel(createCancelledError());

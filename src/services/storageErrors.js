@@ -9,7 +9,7 @@ export function isDiskFullError(error) {
 }
 
 /** Returns `error` if it is an AppError, and otherwise DISK_FULL or STORAGE_FAILED with it as the cause. */
-export function toStorageError(error) {
+export function convertToStorageError(error) {
   if (error instanceof AppError) return error;
   return new AppError(isDiskFullError(error) ? "DISK_FULL" : "STORAGE_FAILED", error.message, {
     cause: error,

@@ -1,6 +1,6 @@
 /** Reloads or resets an unreadable store. */
 import { reconcileAlarm } from "./alarm.service.js";
-import { toStorageError } from "./storageErrors.js";
+import { convertToStorageError } from "./storageErrors.js";
 import { rebuildSystemRecords } from "./systemRecovery.service.js";
 
 /** Reads the store again. Throws STORE_UNREADABLE. */
@@ -16,7 +16,7 @@ export async function resetStore(context, storeName) {
     if (storeName === "systems") await rebuildSystemRecords(context);
     await context.stores[storeName].reset();
   } catch (error) {
-    throw toStorageError(error);
+    throw convertToStorageError(error);
   }
   // Cancels the old alarm's notification. The next return to the foreground retries a failure.
   if (storeName === "alarm") await Promise.allSettled([reconcileAlarm(context)]);

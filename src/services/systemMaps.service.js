@@ -3,7 +3,7 @@
  * so an interruption leaves only files without a record, which start-up deletes.
  */
 import { deleteUnreferencedFiles, discardPath } from "./files.service.js";
-import { toStorageError } from "./storageErrors.js";
+import { convertToStorageError } from "./storageErrors.js";
 
 const MAP_DIRECTORY = "maps";
 
@@ -23,7 +23,7 @@ async function deleteMatchingMaps(context, isMatch) {
   try {
     await store.update(({ maps }) => ({ maps: maps.filter((map) => !isMatch(map)) }));
   } catch (error) {
-    throw toStorageError(error);
+    throw convertToStorageError(error);
   }
   for (const map of matchingMaps) await discardPath(context, getMapPaths(map.id).directory);
 }

@@ -2,7 +2,7 @@
 import { throwIfCancelled } from "../utils/cancellation.js";
 import { getOrCreate } from "../utils/collections.js";
 import { createTaskQueue } from "../utils/taskQueue.js";
-import { toStorageError } from "./storageErrors.js";
+import { convertToStorageError } from "./storageErrors.js";
 
 function getOperations(context, systemId) {
   return getOrCreate(context.systemOperations, systemId, () => ({
@@ -42,7 +42,7 @@ export async function runSystemOperation(context, systemId, { signal, onProgress
     reportPercent(100);
     return result;
   } catch (error) {
-    throw toStorageError(error);
+    throw convertToStorageError(error);
   } finally {
     controllers.delete(controller);
     signal?.removeEventListener("abort", abortOperation);

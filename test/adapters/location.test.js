@@ -1,4 +1,4 @@
-/** Tests when the location adapter requests the permission, and how it reads the reply. */
+/** Tests when the location adapter requests the permission, and how it reads the response. */
 import * as Location from "expo-location";
 import { createDeviceLocation } from "../../src/adapters/location.js";
 

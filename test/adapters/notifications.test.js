@@ -1,4 +1,4 @@
-/** Tests how the notifications adapter calls expo-notifications and reads its replies. */
+/** Tests how the notifications adapter calls expo-notifications and reads its responses. */
 import * as Notifications from "expo-notifications";
 import { Platform } from "react-native";
 import { createDeviceNotifications } from "../../src/adapters/notifications.js";
@@ -68,8 +68,8 @@ test.each([
   ],
   ["iOS with sounds on", "ios", { permission: { ios: { allowsSound: true } } }, { isSilent: false }],
   ["iOS with sounds off", "ios", { permission: { ios: { allowsSound: false } } }, { isSilent: true }],
-])("reads the permission of %s", async (_description, platform, replies, expectedPermission) => {
-  expect(await requestPermission(platform, replies)).toMatchObject(expectedPermission);
+])("reads the permission of %s", async (_description, platform, responses, expectedPermission) => {
+  expect(await requestPermission(platform, responses)).toMatchObject(expectedPermission);
 });
 
 test("reports the tap that launched the app to the first subscriber only", () => {

@@ -1,4 +1,4 @@
-/** Mutated advisory pages and alerts give storable advisories or UNRECOGNIZED_REPLY, and never another exception. */
+/** Mutated advisory pages and alerts give storable advisories or UNRECOGNIZED_RESPONSE, and never another exception. */
 import fc from "fast-check";
 import * as v from "valibot";
 import { limitAdvisories } from "../../src/advisories/advisoryRecords.js";
@@ -48,17 +48,17 @@ function mutateBytes(original, mutations) {
   return Uint8Array.from(bytes);
 }
 
-function checkMutations(original, parseReply, { minAdvisoryCount = 1 } = {}) {
+function checkMutations(original, parseResponse, { minAdvisoryCount = 1 } = {}) {
   const outcomes = new Set();
   const property = fc.property(MUTATIONS, (mutations) => {
     try {
-      const advisories = parseReply({ headers: {}, bytes: mutateBytes(original, mutations) });
+      const advisories = parseResponse({ headers: {}, bytes: mutateBytes(original, mutations) });
       const snapshot = { systemId: "", format: "", fetchedAt: 0, ...limitAdvisories(advisories) };
       v.assert(ADVISORIES_STORE.schema, { snapshots: [snapshot] });
       expect(advisories.length).toBeGreaterThanOrEqual(minAdvisoryCount);
       outcomes.add("parsed");
     } catch (error) {
-      if (error.code !== "UNRECOGNIZED_REPLY") throw error;
+      if (error.code !== "UNRECOGNIZED_RESPONSE") throw error;
       outcomes.add("refused");
     }
   });
@@ -72,20 +72,20 @@ test("a mutated disruption page gives at least one advisory or a typed error", (
     buildNotice("Rain"),
   );
 
-  checkMutations(html, (reply) => parseDisruptions(decodeHtml(reply), REQUEST));
+  checkMutations(html, (response) => parseDisruptions(decodeHtml(response), REQUEST));
 });
 
 test("a mutated alert listing gives at least one advisory or a typed error", () => {
-  checkMutations(buildAlertListing(["Parade", "Night Work"]), (reply) =>
-    parseAlertLinks(decodeHtml(reply), REQUEST.url).map((link) => createRiderAlert(link)),
+  checkMutations(buildAlertListing(["Parade", "Night Work"]), (response) =>
+    parseAlertLinks(decodeHtml(response), REQUEST.url).map((link) => createRiderAlert(link)),
   );
 });
 
 test("a mutated detail page gives an advisory or a typed error", () => {
   const [link] = parseAlertLinks(buildAlertListing(["Parade"]), REQUEST.url);
 
-  checkMutations(buildDetailPage("Use stop #131.", "3, &amp; A LINE"), (reply) => [
-    createRiderAlert(link, parseAlertDetail(decodeHtml(reply), link)),
+  checkMutations(buildDetailPage("Use stop #131.", "3, &amp; A LINE"), (response) => [
+    createRiderAlert(link, parseAlertDetail(decodeHtml(response), link)),
   ]);
 });
 

@@ -59,11 +59,11 @@ test("parses every source of the stand-in server", async () => {
 });
 
 test.each([
-  ["a sign-in page", { body: SIGN_IN_PAGE }, "UNRECOGNIZED_REPLY"],
-  ["an empty body", { body: "" }, "UNRECOGNIZED_REPLY"],
+  ["a sign-in page", { body: SIGN_IN_PAGE }, "UNRECOGNIZED_RESPONSE"],
+  ["an empty body", { body: "" }, "UNRECOGNIZED_RESPONSE"],
   ["status 403", { status: 403 }, "REQUEST_FAILED"],
   ["a dropped connection", (request) => request.destroy(), "REQUEST_FAILED"],
-  ["an oversized reply", { body: "x".repeat(1_000_001) }, "LIMIT_EXCEEDED"],
+  ["an oversized response", { body: "x".repeat(1_000_001) }, "LIMIT_EXCEEDED"],
 ])(
   "after %s, a source keeps its cache and the other refreshes",
   async (_description, route, expectedCode) => {

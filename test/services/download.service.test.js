@@ -30,7 +30,7 @@ async function startStalledDownload(options) {
   return { ...download, resumeResponse };
 }
 
-test("saves the reply", async () => {
+test("saves the response", async () => {
   const { adapters, result } = await startDownload({ body: BODY });
 
   expect(await result).toBe("COMPLETE");

@@ -14,7 +14,7 @@ async function requestRoute(route, adapters = createTestAdapters(), signal) {
   });
 }
 
-test("returns the reply's bytes", async () => {
+test("returns the response's bytes", async () => {
   const { bytes } = await requestRoute({ body: "abcd" });
 
   expect([...bytes]).toEqual([97, 98, 99, 100]);
@@ -27,13 +27,13 @@ test("a refusal carries its status", async () => {
   });
 });
 
-test("refuses a reply as soon as it exceeds maxBytes", async () => {
+test("refuses a response as soon as it exceeds maxBytes", async () => {
   await expect(requestRoute((_request, response) => response.write("abcde"))).rejects.toMatchObject({
     code: "LIMIT_EXCEEDED",
   });
 });
 
-test("a server that does not reply within timeoutMs is a timeout", async () => {
+test("a server that does not respond within timeoutMs is a timeout", async () => {
   const adapters = createTestAdapters();
 
   await expect(requestRoute(() => adapters.clock.advanceBy(8000), adapters)).rejects.toMatchObject({

@@ -101,11 +101,11 @@ test("a failed render deletes its tiles and keeps the source file", async () => 
   expect(await readState(fixture.context)).toEqual(DOWNLOADED_STATE);
 });
 
-test("a renderer that does not reply for 90 s fails", async () => {
+test("a renderer that does not respond for 90 s fails", async () => {
   const fixture = await createFixture();
   const renderBlock = () => new Promise(() => setImmediate(() => fixture.adapters.clock.advanceBy(90_000)));
 
-  await expect(runInstall(fixture, { renderBlock })).rejects.toThrow("no reply within 90000 ms");
+  await expect(runInstall(fixture, { renderBlock })).rejects.toThrow("no response within 90000 ms");
 });
 
 test("a cancellation during the render leaves nothing", async () => {

@@ -86,8 +86,8 @@ test.each([
     buildErrorRoute(429, "ACCESS_LIMIT_REACHED"),
     { code: "REQUEST_FAILED", details: { status: 429 } },
   ],
-  ["a sign-in page", { body: "<h1>Sign in</h1>" }, { code: "UNRECOGNIZED_REPLY" }],
-  ["JSON without businesses", { body: "{}" }, { code: "UNRECOGNIZED_REPLY" }],
+  ["a sign-in page", { body: "<h1>Sign in</h1>" }, { code: "UNRECOGNIZED_RESPONSE" }],
+  ["JSON without businesses", { body: "{}" }, { code: "UNRECOGNIZED_RESPONSE" }],
 ])("rejects %s", async (_description, route, expectedError) => {
   await expect((await startSearch(route)).result).rejects.toMatchObject(expectedError);
 });

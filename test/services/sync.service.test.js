@@ -102,7 +102,7 @@ test("a stall of 30 s fails, and the old schedule answers", async () => {
   expect(await listDepartureTimes(context)).toEqual(["01-11 08:00"]);
 });
 
-test("a HEAD that gets no reply delays the download by 10 s", async () => {
+test("a HEAD that gets no response delays the download by 10 s", async () => {
   const { context, adapters, server, system } = await prepareSync((request, response) => {
     if (request.method === "GET") response.end(NEW_ZIP);
   });
@@ -130,7 +130,7 @@ test("a feed that is published during a download is found by the next sync", asy
 test.each([
   ["an HTML type", { "Content-Type": "text/html; charset=utf-8" }],
   ["another length than the zip", { "Content-Length": 20 }],
-])("validators of a reply with %s are not stored", async (_title, headers) => {
+])("validators of a response with %s are not stored", async (_title, headers) => {
   const { context, system } = await prepareSync(
     createMethodRoute({ HEAD: { headers: { ...headers, ETag: '"portal"' } }, GET: { body: NEW_ZIP } }),
   );

@@ -45,7 +45,7 @@ describe("Check", () => {
     },
   );
 
-  test("forbids a cached reply", async () => {
+  test("forbids a cached response", async () => {
     const { context, server, system } = await installRoute(createFeedRoute(FEED, JANUARY_1));
 
     await checkSystem(context, system);

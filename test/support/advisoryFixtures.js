@@ -4,7 +4,7 @@ import { startTestServer } from "./testServer.js";
 
 export const SIGN_IN_PAGE = "<title>Hotel Wi-Fi</title><form><p><b>Sign in</b></p><input></form>";
 export const REQUEST = { url: "https://transit.example/advisories", fetchedAt: 0 };
-export const UNRECOGNIZED_ERROR = expect.objectContaining({ code: "UNRECOGNIZED_REPLY" });
+export const UNRECOGNIZED_ERROR = expect.objectContaining({ code: "UNRECOGNIZED_RESPONSE" });
 
 export function buildNotice(title, ...rows) {
   return `<p>${[`<b>January 6, 2027 09:15am - ${title}</b>`, ...rows].join("<br>")}</p>`;

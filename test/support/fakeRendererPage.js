@@ -12,15 +12,15 @@ const DEFAULT_METHODS = {
 
 /** By default the document has one landscape and one portrait page. `methods` replace single methods. */
 export function createFakeRendererPage(onMessage, methods = {}) {
-  const sendReply = (reply) => void onMessage(JSON.stringify(reply));
+  const sendResponse = (response) => void onMessage(JSON.stringify(response));
   return {
-    loadPage: () => sendReply({ id: 0 }),
+    loadPage: () => sendResponse({ id: 0 }),
     async postMessage(text) {
       const { id, method, parameters } = JSON.parse(text);
       try {
-        sendReply({ id, result: await (methods[method] ?? DEFAULT_METHODS[method])(parameters) });
+        sendResponse({ id, result: await (methods[method] ?? DEFAULT_METHODS[method])(parameters) });
       } catch (error) {
-        sendReply({ id, error: String(error) });
+        sendResponse({ id, error: String(error) });
       }
     },
   };

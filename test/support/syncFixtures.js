@@ -19,9 +19,9 @@ export function createFeedRoute(feed, headers = {}) {
 }
 
 /** Returns a route that answers each method with its own `{ status, headers, body }`, and no Content-Length. */
-export function createMethodRoute(repliesByMethod) {
+export function createMethodRoute(responsesByMethod) {
   return (request, response) => {
-    const { status = 200, headers, body } = repliesByMethod[request.method];
+    const { status = 200, headers, body } = responsesByMethod[request.method];
     response.writeHead(status, headers).end(body);
   };
 }

@@ -10,7 +10,7 @@ import { Button } from "../Button.js";
 import { Note } from "../Note.js";
 import { WrapRow } from "../WrapRow.js";
 
-const ERROR_KEYS = { UNRECOGNIZED_REPLY: "unreadable", DISK_FULL: "unsaved", STORAGE_FAILED: "unsaved" };
+const ERROR_KEYS = { UNRECOGNIZED_RESPONSE: "unreadable", DISK_FULL: "unsaved", STORAGE_FAILED: "unsaved" };
 
 export function FetchTimeNote({ fetchedAt }) {
   const { t } = useLocale();

@@ -1,4 +1,4 @@
-/** Tests that replies which declare no size and never end are cut off. */
+/** Tests that responses which declare no size and never end are cut off. */
 import { Readable } from "node:stream";
 import { refreshAdvisories } from "../../src/services/advisory.service.js";
 import { downloadMap } from "../../src/services/mapDownload.service.js";
@@ -12,14 +12,14 @@ function* generateChunks() {
   for (;;) yield chunk;
 }
 
-function sendEndlessReply(_request, response) {
+function sendEndlessResponse(_request, response) {
   Readable.from(generateChunks()).pipe(response);
 }
 
 test.each(["thebus-disruptions", "thebus-rider-alerts", "gtfs-realtime"])(
-  "an endless %s reply is refused",
+  "an endless %s response is refused",
   async (format) => {
-    const server = await startTestServer(sendEndlessReply);
+    const server = await startTestServer(sendEndlessResponse);
     const system = { id: "honolulu", advisorySources: [{ format, url: server.getUrl("/") }] };
 
     const errors = await refreshAdvisories(await startContext(createTestAdapters()), system);
@@ -29,8 +29,8 @@ test.each(["thebus-disruptions", "thebus-rider-alerts", "gtfs-realtime"])(
 );
 
 test.each([
-  ["map", { [MAP_PATH]: sendEndlessReply }],
-  ["map index page", { [MAP_PATH]: { status: 404 }, [MAP_INDEX_PATH]: sendEndlessReply }],
+  ["map", { [MAP_PATH]: sendEndlessResponse }],
+  ["map index page", { [MAP_PATH]: { status: 404 }, [MAP_INDEX_PATH]: sendEndlessResponse }],
 ])("an endless %s is refused and leaves no file", async (_name, routes) => {
   const context = await startContext(createTestAdapters());
   const { asset } = await serveSystemMap(routes);
