@@ -24,6 +24,11 @@ export function formatTime(t, timezone, at) {
   return t("formats.time", getTimeParts(t, timezone, at));
 }
 
+/** Returns `time` with the mark of an estimate, such as "~6:05", if `isApproximate`. */
+export function markApproximateTime(t, time, isApproximate) {
+  return isApproximate ? t("formats.approximateMark", { time }) : time;
+}
+
 /** "Mon" */
 export function formatShortWeekday(t, day) {
   return t(`formats.shortWeekdays.${getWeekdayIndex(day)}`);

@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { describeDeparture, formatDepartureStatus } from "../../i18n/departureFormats.js";
-import { getTimeParts } from "../../i18n/timeFormats.js";
+import { getTimeParts, markApproximateTime } from "../../i18n/timeFormats.js";
 import { COLORS } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
 import { TABULAR_FIGURES } from "../../theme/typography.js";
@@ -18,6 +18,7 @@ function RecentDeparture({ departure, nowAt, viewedDay }) {
   const { t } = useLocale();
   const schedule = useSchedule();
   const { timezone } = schedule.feed;
+  const { clock } = getTimeParts(t, timezone, departure.departureAt);
   const status = formatDepartureStatus(t, timezone, departure.departureAt, { nowAt, viewedDay });
   return (
     <Touchable
@@ -27,8 +28,7 @@ function RecentDeparture({ departure, nowAt, viewedDay }) {
     >
       <LineBadge line={departure.line} isSmall isDimmed />
       <AppText variant="caption" color={COLORS.textSubtle} style={TABULAR_FIGURES}>
-        {departure.isApproximate && "~"}
-        {getTimeParts(t, timezone, departure.departureAt).clock}
+        {markApproximateTime(t, clock, departure.isApproximate)}
       </AppText>
     </Touchable>
   );

@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { describeDeparture } from "../../i18n/departureFormats.js";
+import { markApproximateTime } from "../../i18n/timeFormats.js";
 import { COLORS } from "../../theme/colors.js";
 import { RADIUS, SPACING } from "../../theme/layout.js";
 import { TABULAR_FIGURES, TYPOGRAPHY } from "../../theme/typography.js";
@@ -27,8 +28,7 @@ export function MinuteButton({ departure, minute, isNext, hasLineBadge }) {
       style={[styles.button, isNext && styles.nextButton]}
     >
       <AppText variant="heading" style={TABULAR_FIGURES}>
-        {departure.isApproximate && "~"}
-        {String(minute).padStart(2, "0")}
+        {markApproximateTime(t, String(minute).padStart(2, "0"), departure.isApproximate)}
         {departure.mark ? (
           <AppText variant="captionStrong" color={COLORS.primaryText} style={styles.mark}>
             {departure.mark}
