@@ -7,13 +7,15 @@ import {
 } from "../schedule/itineraryDetails.js";
 import { MS_PER_SECOND } from "../utils/calendarDays.js";
 import { getLocalDay } from "../utils/timeZones.js";
+import { formatCatalogName } from "./catalogFormats.js";
 import { describeTime, formatLineTitle } from "./lineFormats.js";
 import { formatCountdown, formatDuration, formatRelativeDate, formatShortDate } from "./timeFormats.js";
 import { formatDistance, formatList } from "./valueFormats.js";
 
 /** `endpoint` is a result of `resolveEndpoint`. */
 export function formatEndpointName(t, endpoint) {
-  return endpoint.name ?? t("planner.myLocation");
+  if (endpoint.stop) return endpoint.name;
+  return endpoint.name === null ? t("planner.myLocation") : formatCatalogName(t, endpoint.name);
 }
 
 export function formatWalkDuration(t, { departureAt, arrivalAt }) {

@@ -79,4 +79,25 @@ describe("in Japanese", () => {
 
     expect(row).toHaveTextContent(/午前7:07/);
   });
+
+  test('an interpolated time ends in 頃, because a leading ~ means "until"', async () => {
+    const stopTimes = [["Z", "07:00"], ["A"], ["B", "07:20"]];
+    await renderWithLanguages(["ja"], { url: "/stop/A", feed: { trips: [{ stopTimes }] } });
+
+    expect((await screen.findAllByLabelText(/行き、午前7:10ごろ/))[0]).toHaveTextContent(/^[^~]*午前7:10頃/);
+  });
+
+  test("the system picker translates a system's name and region", async () => {
+    await renderWithLanguages(["ja"], { isInstalled: false });
+
+    expect(
+      await screen.findByLabelText("ザ・バス／スカイライン、ホノルル、バス、鉄道、約4.0MB"),
+    ).toBeOnTheScreen();
+  });
+
+  test("the agency's credit is verbatim", async () => {
+    await renderWithLanguages(["ja"], { url: "/about", system: { credit: "Data provided by permission" } });
+
+    expect(await screen.findByText("Data provided by permission")).toBeOnTheScreen();
+  });
 });

@@ -34,7 +34,7 @@ export async function runScenario(driver) {
   await driver.openTab("route");
   await driver.openRoute(getPlannerPath({ from: { type: "landmark", landmarkId: "waikiki" } }));
   await openScreen(/^到着、/, /^スポット$/, "endpoint");
-  await openScreen(/^(Pearl Harbor|パールハーバー)、/, /乗換(なし|\d回)/, "results");
+  await openScreen(/^パールハーバー、/, /乗換(なし|\d回)/, "results");
   await openScreen(/発、.*着、/, "降車アラームをセット", "itinerary");
   await page.getByRole("button", { name: "お気に入りに追加" }).click();
   await openScreen("降車アラームをセット", /^アラーム時刻/, "alarm");

@@ -2,6 +2,7 @@
 import { useStoredState } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSystems } from "../../hooks/useSystems.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatList } from "../../i18n/valueFormats.js";
 import { findInstalledSystem } from "../../store/systems.store.js";
 import { RowCard } from "../Card.js";
@@ -20,7 +21,7 @@ export function DataCredits() {
   return (
     <RowCard>
       {systems.map((system) => (
-        <ListRow key={system.id} title={system.name} subtitle={formatCredit(system)} />
+        <ListRow key={system.id} title={formatCatalogName(t, system.name)} subtitle={formatCredit(system)} />
       ))}
       <ListRow title={t("about.places")} subtitle={t("about.placesCredit")} />
     </RowCard>

@@ -6,6 +6,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useActiveSystem, useSystems } from "../../hooks/useSystems.js";
 import { formatAlarmTime } from "../../i18n/alarmFormats.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatTime } from "../../i18n/timeFormats.js";
 import { TONES } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
@@ -21,7 +22,7 @@ function useAlarmSummary({ systemId, itinerarySummary: summary }) {
   const activeSystem = useActiveSystem();
   const system = useSystems().find(({ id }) => id === systemId);
   if (!system || system.id === activeSystem?.id) return summary;
-  return t("alarm.banner.otherSystem", { summary, systemName: system.name });
+  return t("alarm.banner.otherSystem", { summary, systemName: formatCatalogName(t, system.name) });
 }
 
 function ActiveAlarmCard({ alarm }) {

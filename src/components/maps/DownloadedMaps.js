@@ -6,6 +6,7 @@ import Toast from "react-native-toast-message";
 import { useAppContext, useStoredState } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSystems } from "../../hooks/useSystems.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatByteCount, formatError, formatList, joinDetails } from "../../i18n/valueFormats.js";
 import { deleteMap } from "../../services/systemMaps.service.js";
 import { ACCENTS, COLORS } from "../../theme/colors.js";
@@ -22,8 +23,12 @@ import { Screen, ScreenScroll } from "../Screen.js";
 function DownloadedMapRow({ map, onDelete }) {
   const { t } = useLocale();
   const system = useSystems().find(({ id }) => id === map.systemId);
-  const { title } = map;
-  const details = [system?.region, formatByteCount(t, map.byteCount), !map.pages && t("maps.notPrepared")];
+  const title = formatCatalogName(t, map.title);
+  const details = [
+    system && formatCatalogName(t, system.region),
+    formatByteCount(t, map.byteCount),
+    !map.pages && t("maps.notPrepared"),
+  ];
   const linkProps = map.pages && {
     "aria-label": formatList(t, [t("maps.openMap", { title }), ...details]),
     onPress: () => router.push(`/maps/${map.id}`),
@@ -81,7 +86,7 @@ export function DownloadedMaps() {
       </ScreenScroll>
       {mapToDelete && (
         <Dialog
-          title={t("maps.deleteTitle", { title: mapToDelete.title })}
+          title={t("maps.deleteTitle", { title: formatCatalogName(t, mapToDelete.title) })}
           message={t("maps.deleteMessage", { size: formatByteCount(t, mapToDelete.byteCount) })}
           confirmLabel={t("maps.delete")}
           isDestructive

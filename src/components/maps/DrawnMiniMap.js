@@ -1,6 +1,7 @@
 /** A mini map that needs no tiles: the pins and paths over a faint drawing of the network. */
 import { useBackgroundNetwork } from "../../hooks/useMapGeometry.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
+import { useTranslatedNetwork } from "../../hooks/useTranslatedNetwork.js";
 import { buildMiniMapScene, MINOR_STOP_RADIUS, PIN_RADIUS } from "../../maps/miniMapScene.js";
 import { COLORS } from "../../theme/colors.js";
 import { getPathColor, MAP_COLORS, PIN_COLORS } from "../../theme/mapColors.js";
@@ -10,7 +11,7 @@ import { MapLabel, useLabelTextScale } from "./MapLabel.js";
 export function DrawnMiniMap({ mode, content, viewport }) {
   const schedule = useSchedule();
   const textScale = useLabelTextScale();
-  const network = useBackgroundNetwork(mode);
+  const network = useTranslatedNetwork(useBackgroundNetwork(mode));
   const scene = buildMiniMapScene(schedule, content, { network, viewport, textScale });
   return (
     <>

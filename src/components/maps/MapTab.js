@@ -2,6 +2,7 @@
 import { ScrollView, StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useActiveSystem } from "../../hooks/useSystems.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { COLORS } from "../../theme/colors.js";
 import { ModeSwitch } from "../ModeSwitch.js";
 import { Screen, ScreenControls } from "../Screen.js";
@@ -13,7 +14,12 @@ export function MapTab() {
   const { t } = useLocale();
   const system = useActiveSystem();
   return (
-    <Screen kind="tab" title={t("maps.title")} subtitle={system.name} action={<ModeSwitch />}>
+    <Screen
+      kind="tab"
+      title={t("maps.title")}
+      subtitle={formatCatalogName(t, system.name)}
+      action={<ModeSwitch />}
+    >
       <ScreenControls>
         <StoreRecoveryNote storeName="maps" />
       </ScreenControls>

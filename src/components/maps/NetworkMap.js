@@ -3,6 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNetworkQuery } from "../../hooks/useMapGeometry.js";
 import { useMode } from "../../hooks/useMode.js";
+import { useTranslatedNetwork } from "../../hooks/useTranslatedNetwork.js";
 import { useViewport } from "../../hooks/useViewport.js";
 import { COLORS } from "../../theme/colors.js";
 import { MAP_COLORS } from "../../theme/mapColors.js";
@@ -13,7 +14,8 @@ import { InteractiveNetwork } from "./InteractiveNetwork.js";
 function NetworkContent({ viewport }) {
   const { t } = useLocale();
   const mode = useMode();
-  const { data: network, error, refetch } = useNetworkQuery(mode);
+  const { data, error, refetch } = useNetworkQuery(mode);
+  const network = useTranslatedNetwork(data);
   if (error) {
     return (
       <ScreenScroll>

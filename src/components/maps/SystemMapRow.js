@@ -5,6 +5,7 @@ import { useStoredState } from "../../hooks/useAppContext.js";
 import { useIsConnected } from "../../hooks/useIsConnected.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useMapInstall } from "../../hooks/useMapInstall.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatByteCount, formatError, joinDetails } from "../../i18n/valueFormats.js";
 import { findAssetMap } from "../../store/maps.store.js";
 import { ACCENTS } from "../../theme/colors.js";
@@ -65,7 +66,7 @@ export function SystemMapRow({ systemId, asset }) {
   const isConnected = useIsConnected();
   const map = useStoredState("maps", (state) => findAssetMap(state, systemId, asset.id));
   const install = useMapInstall(systemId, asset);
-  const { title } = asset;
+  const title = formatCatalogName(t, asset.title);
 
   if (map?.pages) {
     return (

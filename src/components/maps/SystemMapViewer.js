@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useStoredState } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useViewport } from "../../hooks/useViewport.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { findMap } from "../../store/maps.store.js";
 import { COLORS } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
@@ -52,7 +53,7 @@ export function SystemMapViewer({ mapId }) {
     );
   }
   return (
-    <Screen title={map.title}>
+    <Screen title={formatCatalogName(t, map.title)}>
       <View style={styles.frame} onLayout={handleLayout} testID="map-viewer">
         {viewport && (
           <TiledPage

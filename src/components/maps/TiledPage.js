@@ -4,6 +4,7 @@ import { MAX_MAP_ZOOM } from "../../config/mapLimits.js";
 import { useAdapters } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useMapCamera } from "../../hooks/useMapCamera.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { fitCamera } from "../../maps/camera.js";
 import { createBounds } from "../../maps/geometry.js";
 import { listVisibleLayers } from "../../maps/tiles.js";
@@ -46,7 +47,7 @@ export function TiledPage({ map, pageIndex, viewport }) {
   const { camera, liveCamera } = mapCamera;
   const zoomText = t("maps.zoomFactor", { value: Number((camera.scale / minScale).toFixed(1)) });
   return (
-    <MapSurface mapCamera={mapCamera} label={map.title} valueText={zoomText}>
+    <MapSurface mapCamera={mapCamera} label={formatCatalogName(t, map.title)} valueText={zoomText}>
       {listVisibleLayers(page, { camera, viewport, pixelRatio }).map(({ level, tiles }) => (
         <CameraLayer
           key={level.index}

@@ -4,6 +4,7 @@ import { useMode } from "../../hooks/useMode.js";
 import { useNearestBoard } from "../../hooks/useNearestBoard.js";
 import { useCurrentDay, useNow } from "../../hooks/useNow.js";
 import { useActiveSystem } from "../../hooks/useSystems.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatDistance } from "../../i18n/valueFormats.js";
 import { MS_PER_MINUTE } from "../../utils/calendarDays.js";
 import { ApproximateNote } from "../ApproximateNote.js";
@@ -43,7 +44,7 @@ export function NearestStops({ fix, onRefresh }) {
           tone="warning"
           icon="location-outline"
           message={t(`nearest.far.${mode}`, {
-            system: system.name,
+            system: formatCatalogName(t, system.name),
             distance: formatDistance(t, rows[0].distanceM, isMetric),
           })}
         />

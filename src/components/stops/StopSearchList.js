@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useCurrentDay } from "../../hooks/useNow.js";
 import { useStopListItems } from "../../hooks/useStopListItems.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatList } from "../../i18n/valueFormats.js";
 import { ACCENTS } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
@@ -17,13 +18,14 @@ import { StopRow } from "../StopRow.js";
 
 function LandmarkRow({ item, onSelect }) {
   const { t } = useLocale();
+  const title = formatCatalogName(t, item.landmark.name);
   const subtitle = t("planner.landmarkStop", { name: formatName(item.stop.name) });
   return (
     <ListRow
       leading={<IconSquare icon="flag" color={ACCENTS.teal} />}
-      title={item.landmark.name}
+      title={title}
       subtitle={subtitle}
-      aria-label={formatList(t, [item.landmark.name, subtitle])}
+      aria-label={formatList(t, [title, subtitle])}
       onPress={() => onSelect(item)}
     />
   );

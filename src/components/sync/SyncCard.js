@@ -3,6 +3,7 @@ import { StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSync } from "../../hooks/useSync.js";
 import { useValidityWarning } from "../../hooks/useValidityWarning.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatFullDate } from "../../i18n/timeFormats.js";
 import { Card } from "../Card.js";
 import { IconSquare } from "../IconSquare.js";
@@ -23,7 +24,7 @@ export function SyncCard({ system, installedSystem }) {
       <ListRow
         leading={<IconSquare icon="sync" />}
         title={t("sync.title")}
-        subtitle={system.name}
+        subtitle={formatCatalogName(t, system.name)}
         style={styles.header}
       />
       <ScheduleFacts system={system} installedSystem={installedSystem} />

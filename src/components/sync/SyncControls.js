@@ -2,6 +2,7 @@
 import { StyleSheet } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useClockValue } from "../../hooks/useNow.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { SPACING } from "../../theme/layout.js";
 import { MS_PER_MINUTE } from "../../utils/calendarDays.js";
 import { Button } from "../Button.js";
@@ -21,7 +22,9 @@ export function SyncControls({ system, installedSystem: { hasUpdate, lastCheckAt
     return (
       <TaskProgress
         task={sync}
-        label={t(`sync.progress.${sync.input.action}`, { name: sync.input.system.name })}
+        label={t(`sync.progress.${sync.input.action}`, {
+          name: formatCatalogName(t, sync.input.system.name),
+        })}
       />
     );
   }

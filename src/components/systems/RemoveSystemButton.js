@@ -2,6 +2,7 @@
 import { useState } from "react";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSystemRemoval } from "../../hooks/useSystemRemoval.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { COLORS } from "../../theme/colors.js";
 import { Dialog } from "../Dialog.js";
 import { IconButton } from "../IconButton.js";
@@ -22,14 +23,14 @@ export function RemoveSystemButton({ system: { id, name }, ...buttonProps }) {
         icon="trash-outline"
         size={20}
         color={COLORS.textSubtle}
-        label={t("systems.removeSystem", { name })}
+        label={t("systems.removeSystem", { name: formatCatalogName(t, name) })}
         onPress={() => setIsConfirming(true)}
         {...buttonProps}
       />
       {isConfirming && (
         <Dialog
           isDestructive
-          title={t("systems.removeTitle", { name })}
+          title={t("systems.removeTitle", { name: formatCatalogName(t, name) })}
           message={t("systems.removeMessage")}
           confirmLabel={t("systems.remove")}
           onConfirm={confirmRemoval}

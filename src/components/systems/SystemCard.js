@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useStoreUpdate } from "../../hooks/useStoreUpdate.js";
 import { useActiveSystem, useInstalledSystem } from "../../hooks/useSystems.js";
+import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatByteCount, formatList, joinDetails } from "../../i18n/valueFormats.js";
 import { setActiveSystem } from "../../store/systems.store.js";
 import { COLORS } from "../../theme/colors.js";
@@ -31,6 +32,8 @@ export function SystemCard({ system, install }) {
   const isActive = useActiveSystem()?.id === system.id;
   const updateSystems = useStoreUpdate("systems");
   const isSelected = install.input?.id === system.id;
+  const name = formatCatalogName(t, system.name);
+  const region = formatCatalogName(t, system.region);
   const size = formatSize(t, system, installedSystem);
   const modeNames = system.modes.map((mode) => t(`common.modes.${mode}`));
   const status = installedSystem && t(isActive ? "systems.active" : "systems.installed");
@@ -46,10 +49,10 @@ export function SystemCard({ system, install }) {
       <View style={styles.header}>
         <ListRow
           leading={<IconSquare icon={MODE_ICONS[system.modes[0]]} size={48} />}
-          title={system.name}
-          subtitle={joinDetails([system.region, size])}
+          title={name}
+          subtitle={joinDetails([region, size])}
           trailing={!installedSystem && <Icon name="download-outline" size={22} color={COLORS.primary} />}
-          aria-label={formatList(t, [system.name, system.region, ...modeNames, size, status])}
+          aria-label={formatList(t, [name, region, ...modeNames, size, status])}
           disabled={install.isBusy && !isSelected}
           onPress={selectSystem}
           style={styles.row}

@@ -2,6 +2,7 @@
 import about from "./about.json";
 import advisories from "./advisories.json";
 import alarm from "./alarm.json";
+import { CATALOG_NAMES } from "./catalog.js";
 import common from "./common.json";
 import errors from "./errors.json";
 import favorites from "./favorites.json";
@@ -26,6 +27,7 @@ export const ENGLISH = {
   about,
   advisories,
   alarm,
+  catalog: CATALOG_NAMES,
   common,
   errors,
   favorites,

@@ -2,6 +2,7 @@
 import about from "./about.json";
 import advisories from "./advisories.json";
 import alarm from "./alarm.json";
+import catalog from "./catalog.json";
 import common from "./common.json";
 import errors from "./errors.json";
 import favorites from "./favorites.json";
@@ -26,6 +27,7 @@ export const JAPANESE = {
   about,
   advisories,
   alarm,
+  catalog,
   common,
   errors,
   favorites,
