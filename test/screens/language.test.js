@@ -90,9 +90,7 @@ describe("in Japanese", () => {
   test("the system picker translates a system's name and region", async () => {
     await renderWithLanguages(["ja"], { isInstalled: false });
 
-    expect(
-      await screen.findByLabelText("ザ・バス／スカイライン、ホノルル、バス、鉄道、約4.0MB"),
-    ).toBeOnTheScreen();
+    expect(await screen.findByLabelText("TheBus・Skyline、ホノルル、バス、鉄道、約4.0MB")).toBeOnTheScreen();
   });
 
   test("the agency's credit is verbatim", async () => {
