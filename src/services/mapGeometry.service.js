@@ -1,21 +1,20 @@
 /** Loads the shapes of an open schedule as map geometry. */
+import polyline from "@mapbox/polyline";
 import { listLandmarks } from "../config/landmarks.js";
+import { createImportTask } from "../gtfs/importTask.js";
 import { createNetworkBuilder, listNetworkShapes } from "../maps/networkGeometry.js";
 import { buildRidePath } from "../maps/ridePath.js";
-import { getSchedulePath, readScheduleShapes } from "./scheduleFile.service.js";
+import { getSchedulePath, readEncodedScheduleShapes, readScheduleShapes } from "./scheduleFile.service.js";
 
-/** Each read returns to the event loop, so a small batch keeps the screen responsive while a network loads. */
-const SHAPES_PER_READ = 6;
-
+/** Decodes and simplifies the shapes in the time slices of an import, so that the screen stays responsive. */
 export async function loadNetwork(context, { systemId, schedule, fileName }, { mode, day }) {
   const entries = listNetworkShapes(schedule, { mode, day });
   const builder = createNetworkBuilder(schedule, { mode, day, landmarks: listLandmarks(systemId) });
-  for (let startIndex = 0; startIndex < entries.length; startIndex += SHAPES_PER_READ) {
-    const batch = entries.slice(startIndex, startIndex + SHAPES_PER_READ);
-    const shapeIndexes = batch.map((entry) => entry.shapeIndex);
-    const shapes = await readScheduleShapes(context, getSchedulePath(fileName), shapeIndexes);
-    for (const { pattern, shapeIndex } of batch) builder.addShape(pattern, shapes.get(shapeIndex));
-  }
+  const shapeIndexes = entries.map((entry) => entry.shapeIndex);
+  const encodedShapes = await readEncodedScheduleShapes(context, getSchedulePath(fileName), shapeIndexes);
+  await createImportTask({}).visitValues(entries, ({ pattern, shapeIndex }) =>
+    builder.addShape(pattern, shapeIndex < 0 ? null : polyline.decode(encodedShapes.get(shapeIndex))),
+  );
   return builder.buildNetwork();
 }
 

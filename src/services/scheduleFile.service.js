@@ -3,7 +3,7 @@
  * a database must not be deleted while it is open.
  */
 import { SCHEDULE_DIRECTORY } from "../config/directories.js";
-import { readSchedule, readShapes } from "../db/readSchedule.js";
+import { readEncodedShapes, readSchedule, readShapes } from "../db/readSchedule.js";
 import { writeSchedule } from "../db/writeSchedule.js";
 import { AppError } from "../utils/AppError.js";
 import { discardPath } from "./files.service.js";
@@ -50,6 +50,11 @@ export function readRecordedSchedule(context, record) {
 /** Returns a Map from each of `shapeIndexes` to its `[lat, lon]` points. */
 export function readScheduleShapes(context, path, shapeIndexes) {
   return readDatabase(context, path, (connection) => readShapes(connection, shapeIndexes));
+}
+
+/** Returns a Map from each of `shapeIndexes` to its encoded polyline. */
+export function readEncodedScheduleShapes(context, path, shapeIndexes) {
+  return readDatabase(context, path, (connection) => readEncodedShapes(connection, shapeIndexes));
 }
 
 /** Writes `feed`, the importer's `{ schedule, shapes }`, to a new database. */
