@@ -1,14 +1,31 @@
 /** Axis-aligned rectangles, as `{ left, top, right, bottom }`, and the points in them. */
 
-export function getBounds(points) {
-  const bounds = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
-  for (const { x, y } of points) {
-    if (x < bounds.left) bounds.left = x;
-    if (x > bounds.right) bounds.right = x;
-    if (y < bounds.top) bounds.top = y;
-    if (y > bounds.bottom) bounds.bottom = y;
+const SEGMENTS_PER_BLOCK = 24;
+
+/** Returns the bounds of `points` from `firstIndex` through `lastIndex`. */
+export function getBounds(points, firstIndex = 0, lastIndex = points.length - 1) {
+  let left = Infinity;
+  let top = Infinity;
+  let right = -Infinity;
+  let bottom = -Infinity;
+  for (let index = firstIndex; index <= lastIndex; index++) {
+    const { x, y } = points[index];
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
   }
-  return bounds;
+  return { left, top, right, bottom };
+}
+
+/** Splits a polyline into `{ firstIndex, lastIndex, bounds }`, so that a search can skip its distant segments. */
+export function listSegmentBlocks(points) {
+  const blocks = [];
+  for (let firstIndex = 0; firstIndex < points.length - 1; firstIndex += SEGMENTS_PER_BLOCK) {
+    const lastIndex = Math.min(firstIndex + SEGMENTS_PER_BLOCK, points.length - 1);
+    blocks.push({ firstIndex, lastIndex, bounds: getBounds(points, firstIndex, lastIndex) });
+  }
+  return blocks;
 }
 
 export function createBounds({ x = 0, y = 0, width = 0, height = 0 }) {

@@ -1,4 +1,4 @@
-/** Builds the geometry of one mode's network: the streets of each line, without repeats, and the stops. */
+/** Builds the geometry of one mode's network: the streets of each line, without long repeats, and the stops. */
 import { getListedStopMask, listPatterns } from "../schedule/listings.js";
 import { getOrCreate } from "../utils/collections.js";
 import { getBounds, getPointDistance } from "./geometry.js";
@@ -7,6 +7,8 @@ import { getProjection, projectPatternStops, projectShape } from "./projection.j
 
 /** Greater than the range of the sum of two y coordinates, in meters. */
 const SEGMENT_KEY_FACTOR = 5e7;
+/** The shapes of a line differ by stray points, and a short repeat costs less to draw than a second part. */
+const MAX_REPEATED_SEGMENT_COUNT = 64;
 
 function findShapeIndex({ trips }, { firstTripIndex, tripCount }) {
   return (
@@ -44,27 +46,24 @@ export function listNetworkShapes(schedule, { mode, day }) {
     .filter(({ pattern }) => addStopPairs(pattern));
 }
 
-/** Returns the parts of `points` whose segments are not in `segmentKeys`, and adds those segments to it. */
+/** Returns the parts of `points` that have the segments not in `segmentKeys`, and adds those segments to it. */
 function extractNewParts(points, segmentKeys) {
-  const parts = [];
-  let part = null;
+  const ranges = [];
+  let range = null;
   for (let index = 1; index < points.length; index++) {
     const from = points[index - 1];
     const to = points[index];
     // The midpoint identifies a segment in either direction.
     const key = Math.round(from.x + to.x) * SEGMENT_KEY_FACTOR + Math.round(from.y + to.y);
-    if (segmentKeys.has(key)) {
-      part = null;
-      continue;
-    }
+    if (segmentKeys.has(key)) continue;
     segmentKeys.add(key);
-    if (!part) {
-      part = [from];
-      parts.push(part);
+    if (!range || index - range.end > MAX_REPEATED_SEGMENT_COUNT) {
+      range = { start: index - 1, end: index };
+      ranges.push(range);
     }
-    part.push(to);
+    range.end = index + 1;
   }
-  return parts;
+  return ranges.map(({ start, end }) => points.slice(start, end));
 }
 
 /** Returns the median, over `patterns`, of the distance between the two stops in the middle of a pattern. */
@@ -88,7 +87,7 @@ export function createNetworkBuilder(schedule, { mode, day, landmarks = [] }) {
       segmentKeys: new Set(),
       polylines: [],
     }));
-    state.polylines.push(...extractNewParts(points, state.segmentKeys).map(createPolyline));
+    for (const part of extractNewParts(points, state.segmentKeys)) state.polylines.push(createPolyline(part));
   }
 
   /**
@@ -109,7 +108,9 @@ export function createNetworkBuilder(schedule, { mode, day, landmarks = [] }) {
     const tripCounts = schedule.lines.map(() => 0);
     for (const { lineIndex, tripCount } of patterns) tripCounts[lineIndex] += tripCount;
     lines.sort((left, right) => tripCounts[left.line.index] - tripCounts[right.line.index]);
-    const coarsePoints = lines.flatMap(({ polylines }) => polylines.flatMap(({ levels }) => levels.at(-1)));
+    const coarsePoints = lines.flatMap(({ polylines }) =>
+      polylines.flatMap(({ levels }) => levels.at(-1).points),
+    );
     return {
       lines,
       stops,

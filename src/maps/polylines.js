@@ -1,7 +1,7 @@
 /** Polylines with several levels of detail, and their visible parts. */
 import simplify from "simplify-js";
 import { getVisibleBounds, transformPoint } from "./camera.js";
-import { getBounds, hasOverlap, padBounds } from "./geometry.js";
+import { getBounds, hasOverlap, listSegmentBlocks, padBounds } from "./geometry.js";
 
 const LEVEL_TOLERANCES_M = [1.5, 5, 15, 45, 135];
 /** The largest simplification error that a level may show, in viewport points. */
@@ -9,13 +9,40 @@ const MAX_ERROR = 1;
 /** Half of the widest stroke, in viewport points. */
 const CULL_MARGIN = 5;
 
-/** Returns `{ bounds, levels }`. Each level simplifies the one before it. */
+/** Returns `{ bounds, levels }`. A level is `{ points, blocks }` and simplifies the one before it. */
 export function createPolyline(points) {
   let levelPoints = points;
-  const levels = LEVEL_TOLERANCES_M.map(
-    (toleranceM) => (levelPoints = simplify(levelPoints, toleranceM, true)),
-  );
-  return { bounds: getBounds(levels[0]), levels };
+  const levels = LEVEL_TOLERANCES_M.map((toleranceM) => {
+    levelPoints = simplify(levelPoints, toleranceM, true);
+    return { points: levelPoints, blocks: listSegmentBlocks(levelPoints) };
+  });
+  return { bounds: getBounds(levels[0].points), levels };
+}
+
+/** Appends to `parts` each run of the level's segments that may cross `visibleBounds`. */
+function appendVisibleParts(parts, { points, blocks }, camera, visibleBounds) {
+  const { left, top, right, bottom } = visibleBounds;
+  let part = null;
+  let partEndIndex = -1;
+  for (const { firstIndex, lastIndex, bounds } of blocks) {
+    if (!hasOverlap(bounds, visibleBounds)) continue;
+    for (let index = firstIndex; index < lastIndex; index++) {
+      const from = points[index];
+      const to = points[index + 1];
+      const isOutside =
+        (from.x < left && to.x < left) ||
+        (from.x > right && to.x > right) ||
+        (from.y < top && to.y < top) ||
+        (from.y > bottom && to.y > bottom);
+      if (isOutside) continue;
+      if (index !== partEndIndex) {
+        part = [transformPoint(camera, from)];
+        parts.push(part);
+      }
+      part.push(transformPoint(camera, to));
+      partEndIndex = index + 1;
+    }
+  }
 }
 
 /** Returns the visible parts of `polylines`, each as an array of viewport points. */
@@ -25,31 +52,11 @@ export function cullPolylines(polylines, camera, viewport) {
     LEVEL_TOLERANCES_M.findLastIndex((toleranceM) => toleranceM * camera.scale <= MAX_ERROR),
   );
   const visibleBounds = padBounds(getVisibleBounds(camera, viewport), CULL_MARGIN / camera.scale);
-  const { left, top, right, bottom } = visibleBounds;
   const parts = [];
   for (const { bounds, levels } of polylines) {
     const extent = (bounds.right - bounds.left + bounds.bottom - bounds.top) * camera.scale;
     if (extent < MAX_ERROR || !hasOverlap(bounds, visibleBounds)) continue;
-    const points = levels[levelIndex];
-    let part = null;
-    for (let index = 1; index < points.length; index++) {
-      const from = points[index - 1];
-      const to = points[index];
-      const isOutside =
-        (from.x < left && to.x < left) ||
-        (from.x > right && to.x > right) ||
-        (from.y < top && to.y < top) ||
-        (from.y > bottom && to.y > bottom);
-      if (isOutside) {
-        part = null;
-        continue;
-      }
-      if (!part) {
-        part = [transformPoint(camera, from)];
-        parts.push(part);
-      }
-      part.push(transformPoint(camera, to));
-    }
+    appendVisibleParts(parts, levels[levelIndex], camera, visibleBounds);
   }
   return parts;
 }

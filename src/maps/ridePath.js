@@ -1,4 +1,5 @@
 /** Cuts a trip's shape to the part between two of its stops. */
+import { getTripPattern } from "../schedule/stopTimes.js";
 import { getPointDistance } from "./geometry.js";
 import { projectPatternStops, projectShape } from "./projection.js";
 import { matchStopsToShape } from "./shapeMatching.js";
@@ -22,7 +23,7 @@ export function cutShape(shape, stops, fromStopPosition, toStopPosition) {
  * Without a usable `shape`, the path runs from stop to stop.
  */
 export function buildRidePath(schedule, ride, shape) {
-  const pattern = schedule.patterns[schedule.trips.patternIndexes[ride.tripIndex]];
+  const pattern = getTripPattern(schedule, ride.tripIndex);
   const stops = projectPatternStops(schedule, pattern);
   const fromStopPosition = ride.fromStopPosition ?? 0;
   const toStopPosition = ride.toStopPosition ?? stops.length - 1;

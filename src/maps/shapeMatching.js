@@ -2,31 +2,27 @@
  * Locates a trip's stops on its shape: the match in travel order with the least total distance. The nearest point
  * alone would be wrong wherever a shape passes a stop twice.
  */
-import { containsPoint, getBounds, getPointDistance, interpolatePoint, padBounds } from "./geometry.js";
+import {
+  createBounds,
+  getPointDistance,
+  hasOverlap,
+  interpolatePoint,
+  listSegmentBlocks,
+  padBounds,
+} from "./geometry.js";
 
-const SEGMENTS_PER_BLOCK = 24;
 /** A search looks only at the segments within its radius of each stop. The first radius nearly always suffices. */
 const SEARCH_RADII_M = [60, 600, Infinity];
 
 const START_MATCH = { segmentIndex: -1, cost: 0 };
 const NO_MATCH = { cost: Infinity };
 
-/** Returns runs of consecutive segments, each with bounds that contain every point within `radiusM` of it. */
-function listBlocks(shape, radiusM) {
-  const blocks = [];
-  for (let start = 0; start < shape.length - 1; start += SEGMENTS_PER_BLOCK) {
-    const end = Math.min(start + SEGMENTS_PER_BLOCK, shape.length - 1);
-    blocks.push({ start, end, bounds: padBounds(getBounds(shape.slice(start, end + 1)), radiusM) });
-  }
-  return blocks;
-}
-
 /** Returns `{ segmentIndex, fraction, distanceM }` for the nearest point of each segment within `radiusM` of `stop`. */
 function listCandidates(shape, blocks, stop, radiusM) {
   const candidates = [];
-  for (const { start, end, bounds } of blocks) {
-    if (!containsPoint(bounds, stop)) continue;
-    for (let segmentIndex = start; segmentIndex < end; segmentIndex++) {
+  const searchBounds = padBounds(createBounds(stop), radiusM);
+  for (const { firstIndex, lastIndex } of blocks.filter((block) => hasOverlap(block.bounds, searchBounds))) {
+    for (let segmentIndex = firstIndex; segmentIndex < lastIndex; segmentIndex++) {
       const from = shape[segmentIndex];
       const to = shape[segmentIndex + 1];
       const deltaX = to.x - from.x;
@@ -68,8 +64,7 @@ function matchNextStop(shape, stop, candidates, previousMatches) {
 }
 
 /** Returns the last stop's cheapest match, or null if a segment beyond `radiusM` might give a cheaper one. */
-function findBestMatch(shape, stops, radiusM) {
-  const blocks = listBlocks(shape, radiusM);
+function findBestMatch(shape, blocks, stops, radiusM) {
   let matches = [START_MATCH];
   let minCost = 0;
   let maxNearestDistanceM = 0;
@@ -88,8 +83,9 @@ function findBestMatch(shape, stops, radiusM) {
 
 /** Returns `{ segmentIndex, point }` for each of `stops`. `shape` must have two points or more. */
 export function matchStopsToShape(shape, stops) {
+  const blocks = listSegmentBlocks(shape);
   let match = null;
-  for (const radiusM of SEARCH_RADII_M) match ??= findBestMatch(shape, stops, radiusM);
+  for (const radiusM of SEARCH_RADII_M) match ??= findBestMatch(shape, blocks, stops, radiusM);
   const locations = [];
   for (; match !== START_MATCH; match = match.previous) {
     const { segmentIndex, fraction } = match;

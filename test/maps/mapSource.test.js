@@ -1,4 +1,4 @@
-// Tests the type check of a map file and the lookup of its current link.
+/** The type check of a map file and the lookup of its current link. */
 import { detectMediaType, findMapLink } from "../../src/maps/mapSource.js";
 
 test.each([

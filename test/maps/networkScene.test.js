@@ -1,4 +1,4 @@
-// Tests what the network map draws: deduplication, simplification, culling and labels.
+/** What the network map draws: deduplication, simplification, culling and labels. */
 import fc from "fast-check";
 import { centerCamera } from "../../src/maps/camera.js";
 import { containsBounds, createBounds, hasOverlap } from "../../src/maps/geometry.js";
@@ -50,6 +50,20 @@ test("detail smaller than a point is not drawn", () => {
 
 test("segments outside the viewport are not drawn", () => {
   expect(countDrawnPoints(zigzagPoints, identityCamera)).toBe(6);
+});
+
+test("a long visible polyline is drawn as one part", () => {
+  const parts = cullPolylines([createPolyline(zigzagPoints)], { scale: 0.04, x: 0, y: 0 }, viewport);
+
+  expect(parts.map((part) => part.length)).toEqual([101]);
+});
+
+test("a polyline that leaves the viewport and returns is drawn as two parts", () => {
+  const returnPoints = zigzagPoints.map(({ x, y }) => ({ x, y: y + 200 })).reverse();
+
+  const parts = cullPolylines([createPolyline([...zigzagPoints, ...returnPoints])], identityCamera, viewport);
+
+  expect(parts.map((part) => part.length)).toEqual([6, 6]);
 });
 
 test("a segment that crosses the viewport is drawn although both ends are outside", () => {

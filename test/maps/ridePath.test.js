@@ -1,4 +1,4 @@
-// Tests the cut of a shape to the part ridden. Points are written as "x,y" in meters.
+/** The cut of a shape to the part ridden. Points are written as "x,y" in meters. */
 import { getProjection } from "../../src/maps/projection.js";
 import { buildRidePath, cutShape } from "../../src/maps/ridePath.js";
 import { buildSchedule } from "../support/feedBuilder.js";

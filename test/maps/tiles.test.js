@@ -1,4 +1,4 @@
-// Tests the tile pyramid of a system map's page.
+/** The tile pyramid of a system map's page. */
 import fc from "fast-check";
 import { getPageSize, listLevels, listRenderBlocks, listVisibleLayers } from "../../src/maps/tiles.js";
 
