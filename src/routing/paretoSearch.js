@@ -27,7 +27,7 @@ function createOptimum(rideCount, forwardRounds, backwardRounds) {
  * time at the target of `search` and then by ride count. `mirroredSearch` is the same query in the other direction.
  */
 export function findParetoOptima(search, mirroredSearch, { maxRideCount, limit }) {
-  // These rounds tell which stops and routes can still reach the target with the last rides.
+  // These rounds tell which stops and chain patterns can still reach the target with the last rides.
   const targetlessSearch = { ...mirroredSearch, targetWalks: [] };
   const reachabilityRounds = runRaptor(targetlessSearch, {
     startSec: -search.maxTargetSec,

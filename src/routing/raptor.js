@@ -4,7 +4,7 @@
  *
  *   exitSecs        by stop: when the search gets off a vehicle there
  *   entrySecs       by stop: when it can get on the next vehicle there, after the transfer or the endpoint walk
- *   entryPositions  by route: the first position at which it got on
+ *   entryPositions  by chain pattern: the first position at which it got on
  *   targetSec       when it reaches the target endpoint
  *
  * The rounds of a search in the opposite direction prune this one. The two have opposite signs, so their paths can
@@ -14,15 +14,15 @@ import { STOP_FLAGS } from "../schedule/flags.js";
 import { memoizeByObject } from "../utils/collections.js";
 import { findFirstChain, getEntrySec, getExitSec } from "./chainTimes.js";
 import { FORWARD } from "./directions.js";
-import { getChainGroups } from "./routes.js";
+import { getChainGroups } from "./chainPatterns.js";
 import { listTransfers } from "./transfers.js";
 
 /** Greater than every time and position, and small enough for an Int32Array. */
 export const UNREACHED = 2 ** 29;
 
-function createRound({ schedule, routes }, value) {
+function createRound({ schedule, chainPatterns }, value) {
   const stopSecs = new Int32Array(schedule.stops.length).fill(value);
-  const entryPositions = new Int32Array(routes.length).fill(value);
+  const entryPositions = new Int32Array(chainPatterns.length).fill(value);
   return { exitSecs: stopSecs, entrySecs: stopSecs, entryPositions, targetSec: value };
 }
 
@@ -30,23 +30,24 @@ function createRound({ schedule, routes }, value) {
 const getEmptyRound = memoizeByObject((network) => createRound(network, UNREACHED));
 const getUnboundedRound = memoizeByObject((network) => createRound(network, -UNREACHED));
 
-/** Returns the routes that visit `stopIndexes` and lead to the opposite search, and the first such position of each. */
-function collectRoutes({ network, direction }, stopIndexes, oppositePositions) {
+/** Returns the chain patterns that lead from `stopIndexes` to the opposite search, and where each first does. */
+function collectChainPatterns({ network, direction }, stopIndexes, oppositePositions) {
   const { firstVisitIndexes, nextVisitIndexes, sequenceIndexes, positions } = network.visitTable;
-  const routeIndexes = [];
+  const chainPatternIndexes = [];
   const startPositions = getEmptyRound(network).entryPositions.slice();
   for (let index = 0; index < stopIndexes.length; index++) {
     const firstVisitIndex = firstVisitIndexes[stopIndexes[index]];
     for (let visitIndex = firstVisitIndex; visitIndex >= 0; visitIndex = nextVisitIndexes[visitIndex]) {
-      const routeIndex = sequenceIndexes[visitIndex];
+      const chainPatternIndex = sequenceIndexes[visitIndex];
       const signedPosition = direction * positions[visitIndex];
-      const startPosition = startPositions[routeIndex];
-      if (signedPosition >= startPosition || signedPosition + oppositePositions[routeIndex] >= 0) continue;
-      if (startPosition === UNREACHED) routeIndexes.push(routeIndex);
-      startPositions[routeIndex] = signedPosition;
+      const startPosition = startPositions[chainPatternIndex];
+      if (signedPosition >= startPosition || signedPosition + oppositePositions[chainPatternIndex] >= 0)
+        continue;
+      if (startPosition === UNREACHED) chainPatternIndexes.push(chainPatternIndex);
+      startPositions[chainPatternIndex] = signedPosition;
     }
   }
-  return { routeIndexes, startPositions };
+  return { chainPatternIndexes, startPositions };
 }
 
 /** Returns the first exit at `position` that is `minExitSec` or later, among the chains from `startIndex` on. */
@@ -96,18 +97,24 @@ function scanChains(scan, { stopIndexes, stopFlags }, chains, startPosition, end
 }
 
 /** Adds one ride from `stopIndexes` to `scan.round`, and lists the stops that it improves in `scan.exitStopIndexes`. */
-function scanRoutes(scan, stopIndexes, oppositePositions) {
+function scanChainPatterns(scan, stopIndexes, oppositePositions) {
   const { network, direction } = scan.search;
   const { entryPositions } = scan.round;
-  const { routeIndexes, startPositions } = collectRoutes(scan.search, stopIndexes, oppositePositions);
-  for (const routeIndex of routeIndexes) {
-    const route = network.routes[routeIndex];
-    const terminalPosition = direction === FORWARD ? route.stopIndexes.length - 1 : 0;
-    const startPosition = Math.abs(startPositions[routeIndex]);
-    const endPosition = Math.abs(Math.min(terminalPosition, -oppositePositions[routeIndex])) + direction;
-    for (const chains of getChainGroups(network.schedule, route, direction)) {
-      const entryPosition = scanChains(scan, route, chains, startPosition, endPosition);
-      if (entryPosition < entryPositions[routeIndex]) entryPositions[routeIndex] = entryPosition;
+  const { chainPatternIndexes, startPositions } = collectChainPatterns(
+    scan.search,
+    stopIndexes,
+    oppositePositions,
+  );
+  for (const chainPatternIndex of chainPatternIndexes) {
+    const chainPattern = network.chainPatterns[chainPatternIndex];
+    const terminalPosition = direction === FORWARD ? chainPattern.stopIndexes.length - 1 : 0;
+    const startPosition = Math.abs(startPositions[chainPatternIndex]);
+    const endPosition =
+      Math.abs(Math.min(terminalPosition, -oppositePositions[chainPatternIndex])) + direction;
+    for (const chains of getChainGroups(network.schedule, chainPattern, direction)) {
+      const entryPosition = scanChains(scan, chainPattern, chains, startPosition, endPosition);
+      if (entryPosition < entryPositions[chainPatternIndex])
+        entryPositions[chainPatternIndex] = entryPosition;
     }
   }
 }
@@ -177,7 +184,7 @@ export function runRaptor(
       maxSec: Math.min(search.maxTargetSec, previousRound.targetSec),
       exitStopIndexes: [],
     };
-    scanRoutes(scan, markedStopIndexes, getOppositeRound(remainingRideCount + 1).entryPositions);
+    scanChainPatterns(scan, markedStopIndexes, getOppositeRound(remainingRideCount + 1).entryPositions);
     updateTarget(search, scan.round);
     if (remainingRideCount > 0) markedStopIndexes = relaxTransfers(scan, oppositeRound.exitSecs);
     rounds.push(scan.round);

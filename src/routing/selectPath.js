@@ -1,16 +1,16 @@
 /**
  * Selects, among the paths that achieve one Pareto optimum, the one with the least walking and then the least riding.
- * The optimum's backward rounds confine this forward pass to the stops and routes of such paths.
+ * The optimum's backward rounds confine this forward pass to the stops and chain patterns of such paths.
  *
  * A path is `{ walk, readySec, walkDistanceM, rideDurationSec, ride }`: it ends with `walk`, which follows `ride`
- * (null at the origin). A ride is `{ previousPath, route, chain, boardPosition, alightPosition }`.
+ * (null at the origin). A ride is `{ previousPath, chainPattern, chain, boardPosition, alightPosition }`.
  */
 import { STOP_FLAGS } from "../schedule/flags.js";
 import { listVisitIndexes } from "../schedule/visitTable.js";
 import { getOrCreate } from "../utils/collections.js";
 import { findFirstChain, getEntrySec, getExitSec } from "./chainTimes.js";
 import { FORWARD } from "./directions.js";
-import { getChainGroups } from "./routes.js";
+import { getChainGroups } from "./chainPatterns.js";
 import { listTransfers } from "./transfers.js";
 
 /** Among equal paths, the one that is ready first has the most slack for its next ride. */
@@ -22,20 +22,21 @@ function comparePaths(left, right) {
   );
 }
 
-/** Returns a Map from each chain that `paths` can board to its `route` and the best path at each position. */
+/** Returns a Map from each chain that `paths` can board to its `chainPattern` and the best path at each position. */
 function collectBoardings({ network }, paths, backwardRound) {
   const { visitTable } = network;
   const boardingsByChain = new Map();
   for (const path of paths) {
     const maxDepartureSec = -backwardRound.exitSecs[path.walk.stopIndex];
     for (const visitIndex of listVisitIndexes(visitTable, path.walk.stopIndex)) {
-      const routeIndex = visitTable.sequenceIndexes[visitIndex];
+      const chainPatternIndex = visitTable.sequenceIndexes[visitIndex];
       const position = visitTable.positions[visitIndex];
-      const route = network.routes[routeIndex];
-      const lastPosition = -backwardRound.entryPositions[routeIndex];
-      if (position >= lastPosition || (route.stopFlags[position] & STOP_FLAGS.noPickup) !== 0) continue;
-      const createBoardings = () => ({ route, lastPosition, pathsByPosition: new Map() });
-      for (const chains of getChainGroups(network.schedule, route, FORWARD)) {
+      const chainPattern = network.chainPatterns[chainPatternIndex];
+      const lastPosition = -backwardRound.entryPositions[chainPatternIndex];
+      if (position >= lastPosition || (chainPattern.stopFlags[position] & STOP_FLAGS.noPickup) !== 0)
+        continue;
+      const createBoardings = () => ({ chainPattern, lastPosition, pathsByPosition: new Map() });
+      for (const chains of getChainGroups(network.schedule, chainPattern, FORWARD)) {
         const firstIndex = findFirstChain(chains, position, FORWARD, path.readySec);
         for (let index = firstIndex; index < chains.length; index++) {
           if (getEntrySec(chains[index], position, FORWARD) > maxDepartureSec) break;
@@ -60,14 +61,14 @@ function isBetterBoarding(path, onBoardPath, onBoardSec) {
 /** Returns the best ride to each position of each chain from which `backwardRound` reaches the destination. */
 function listRides(boardingsByChain, backwardRound) {
   const rides = [];
-  boardingsByChain.forEach(({ route, lastPosition, pathsByPosition }, chain) => {
+  boardingsByChain.forEach(({ chainPattern, lastPosition, pathsByPosition }, chain) => {
     let boardPosition = Math.min(...pathsByPosition.keys());
     let previousPath = pathsByPosition.get(boardPosition);
     for (let position = boardPosition + 1; position <= lastPosition; position++) {
-      const stopIndex = route.stopIndexes[position];
-      const canAlight = (route.stopFlags[position] & STOP_FLAGS.noDropOff) === 0;
+      const stopIndex = chainPattern.stopIndexes[position];
+      const canAlight = (chainPattern.stopFlags[position] & STOP_FLAGS.noDropOff) === 0;
       if (canAlight && getExitSec(chain, position, FORWARD) <= -backwardRound.entrySecs[stopIndex]) {
-        rides.push({ previousPath, route, chain, boardPosition, alightPosition: position });
+        rides.push({ previousPath, chainPattern, chain, boardPosition, alightPosition: position });
       }
       const path = pathsByPosition.get(position);
       if (!path) continue;
@@ -85,11 +86,11 @@ function listRides(boardingsByChain, backwardRound) {
 function appendWalks(rides, listWalks, getMaxReadySec) {
   const paths = [];
   for (const ride of rides) {
-    const { previousPath, route, chain, boardPosition, alightPosition } = ride;
+    const { previousPath, chainPattern, chain, boardPosition, alightPosition } = ride;
     const arrivalSec = getExitSec(chain, alightPosition, FORWARD);
     const rideDurationSec =
       previousPath.rideDurationSec + arrivalSec - getEntrySec(chain, boardPosition, FORWARD);
-    for (const walk of listWalks(route.stopIndexes[alightPosition])) {
+    for (const walk of listWalks(chainPattern.stopIndexes[alightPosition])) {
       const readySec = arrivalSec + walk.durationSec;
       if (readySec > getMaxReadySec(walk)) continue;
       const walkDistanceM = previousPath.walkDistanceM + walk.distanceM;

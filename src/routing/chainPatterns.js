@@ -1,5 +1,5 @@
 /**
- * A route, as RAPTOR uses the word, holds the chains that run the same sequence of patterns. The stop at which two
+ * A chain pattern, a "route" in RAPTOR, holds the chains that run the same sequence of patterns. The stop at which two
  * trips join has two positions: riders alight at the first and board at the second.
  */
 import { STOP_FLAGS } from "../schedule/flags.js";
@@ -16,8 +16,8 @@ function getAccessFlags({ stopFlags }) {
   return flags;
 }
 
-/** Returns a route, as yet without chains, that has one position for each stop time of `tripIndexes`. */
-export function createRoute(schedule, tripIndexes) {
+/** Returns a chain pattern, as yet without chains, that has one position for each stop time of `tripIndexes`. */
+export function createChainPattern(schedule, tripIndexes) {
   const patterns = tripIndexes.map((tripIndex) => getTripPattern(schedule, tripIndex));
   const stopSequences = patterns.map((pattern) => pattern.stopIndexes);
   return {
@@ -29,12 +29,12 @@ export function createRoute(schedule, tripIndexes) {
   };
 }
 
-/** Returns the route's chains in groups that do not overtake, each in ascending order of signed time. */
-export function getChainGroups(schedule, route, direction) {
-  if (route.forwardGroups === null) {
-    const chains = route.chainSources.map((source) => createChain(schedule, source));
-    route.forwardGroups = splitOvertakingChains(schedule, chains, route.stopIndexes.length);
-    route.backwardGroups = route.forwardGroups.map((group) => group.slice().reverse());
+/** Returns the chain pattern's chains in groups that do not overtake, each in ascending order of signed time. */
+export function getChainGroups(schedule, chainPattern, direction) {
+  if (chainPattern.forwardGroups === null) {
+    const chains = chainPattern.chainSources.map((source) => createChain(schedule, source));
+    chainPattern.forwardGroups = splitOvertakingChains(schedule, chains, chainPattern.stopIndexes.length);
+    chainPattern.backwardGroups = chainPattern.forwardGroups.map((group) => group.slice().reverse());
   }
-  return direction === FORWARD ? route.forwardGroups : route.backwardGroups;
+  return direction === FORWARD ? chainPattern.forwardGroups : chainPattern.backwardGroups;
 }
