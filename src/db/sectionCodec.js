@@ -28,7 +28,7 @@ function expandStrings(values) {
   return values;
 }
 
-/** Yields the `{ encoding, content }` of each part of `values`. An empty section has one part. */
+/** Yields the `{ encoding, content }` of each part of `values`. An empty JSON section has one part. */
 export function* encodeSection(values) {
   if (ArrayBuffer.isView(values)) {
     const bytes = new Uint8Array(values.buffer, values.byteOffset, values.byteLength);

@@ -47,7 +47,7 @@ export function getLegHeadsign(schedule, { tripIndex, fromStopPosition }) {
 }
 
 /** Returns `{ stop, at, isApproximate }` for each stop of a transit leg, from the boarding to the alighting. */
-export function listLegStopTimes(schedule, leg) {
+function listLegStopTimes(schedule, leg) {
   const { tripIndex, serviceDay, fromStopPosition, toStopPosition } = leg;
   const dayStartAt = getServiceDayStart(schedule, serviceDay);
   const stopIndexes = getTripPattern(schedule, tripIndex).stopIndexes.slice(

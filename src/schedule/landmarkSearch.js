@@ -2,17 +2,15 @@
 import { listLandmarks } from "../config/landmarks.js";
 import { memoizeByObject } from "../utils/collections.js";
 import { resolveStopReference } from "./stopReferences.js";
-import { createSearchKey, foldWords, hasAllTerms, parseSearchTerms } from "./textSearch.js";
+import { createTextKey, hasAllTerms, parseSearchTerms } from "./textSearch.js";
 
-const getSearchKeys = memoizeByObject(({ name, aliases }) =>
-  [name, ...aliases].map((text) => createSearchKey(foldWords(text))),
-);
+const getSearchKeys = memoizeByObject(({ name, aliases }) => [name, ...aliases].map(createTextKey));
 
 /** Returns the landmarks that match: those with a name or alias equal to `searchText`, then the rest. */
 export function searchLandmarks(systemId, searchText) {
   const terms = parseSearchTerms(searchText);
   if (terms.length === 0) return [];
-  const typedKey = createSearchKey(foldWords(searchText));
+  const typedKey = createTextKey(searchText);
   const matches = listLandmarks(systemId).filter((landmark) =>
     getSearchKeys(landmark).some((searchKey) => hasAllTerms(searchKey, terms)),
   );

@@ -1,29 +1,17 @@
 /** The stops, next times and first and last trips that the line screen shows for one direction and instant. */
 import { getLocalDay } from "../utils/timeZones.js";
-import { listDayDepartures } from "./departures.js";
-import { findNextStopTimes, groupDayTrips, listPatternStops, mergePatternStops } from "./lineStops.js";
+import {
+  getDepartureRootStop,
+  listDayDepartures,
+  listFirstDepartureVisits,
+  listLastDepartureVisits,
+} from "./departures.js";
+import { findNextStopTimes, groupDayTrips, mergePatternStops } from "./lineStops.js";
 import { findNextServiceDay } from "./serviceDays.js";
 import { findCurrentSpan, findSpan } from "./serviceSpans.js";
-import { getTripPattern, isDeparture } from "./stopTimes.js";
-
-/** Returns each pattern's first boarding visit for a `step` of 1, and its last for -1. */
-function listOuterVisits(patterns, step) {
-  return patterns.flatMap((pattern) => {
-    const stopCount = pattern.stopIndexes.length;
-    for (
-      let stopPosition = step > 0 ? 0 : stopCount - 1;
-      stopPosition >= 0 && stopPosition < stopCount;
-      stopPosition += step
-    ) {
-      if (isDeparture(pattern, stopPosition)) return [{ pattern, stopPosition }];
-    }
-    return [];
-  });
-}
 
 function addOriginStop(schedule, departure) {
-  const stops = listPatternStops(schedule, getTripPattern(schedule, departure.tripIndex));
-  return { ...departure, stop: stops[departure.stopPosition] };
+  return { ...departure, stop: getDepartureRootStop(schedule, departure) };
 }
 
 function findNextSpan(schedule, visits, fromDay) {
@@ -45,11 +33,11 @@ function findNextSpan(schedule, visits, fromDay) {
 export function buildLineBoard(schedule, { direction, at }) {
   const localDay = getLocalDay(schedule.feed.timezone, at);
   const serviceDay =
-    findCurrentSpan(schedule, listOuterVisits(direction.patterns, -1), at)?.serviceDay ?? localDay;
+    findCurrentSpan(schedule, listLastDepartureVisits(direction.patterns), at)?.serviceDay ?? localDay;
   const tripsByPattern = groupDayTrips(schedule, direction.patterns, [...new Set([serviceDay, localDay])]);
   const stopList = mergePatternStops(schedule, tripsByPattern);
   const nextTimes = findNextStopTimes(schedule, { stopList, patterns: direction.patterns, at });
-  const originVisits = listOuterVisits(direction.patterns, 1);
+  const originVisits = listFirstDepartureVisits(direction.patterns);
   const tripStarts = listDayDepartures(schedule, originVisits, serviceDay);
   const hasService = tripStarts.length > 0;
   return {

@@ -2,11 +2,7 @@
 import { memoizeByObject } from "../utils/collections.js";
 import { listLinePatterns } from "./lineDirections.js";
 import { listPatternLines, listPatterns } from "./listings.js";
-import { createSearchKey, foldWords, hasAllTerms, parseSearchTerms } from "./textSearch.js";
-
-function createTextKey(text) {
-  return createSearchKey(foldWords(text));
-}
+import { createTextKey, hasAllTerms, parseSearchTerms } from "./textSearch.js";
 
 function collectHeadsignIndexes(schedule, line) {
   const headsignIndexes = new Set();
@@ -31,7 +27,7 @@ const getSearchEntries = memoizeByObject((schedule) =>
 );
 
 /** Returns the listed lines of `mode` in natural order. */
-export function listLines(schedule, { mode, day }) {
+function listLines(schedule, { mode, day }) {
   return listPatternLines(schedule, listPatterns(schedule, { mode, day }));
 }
 

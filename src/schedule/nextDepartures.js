@@ -1,10 +1,14 @@
 /** The few departures that summarize a stop or a line in a list, however far ahead they are. */
-import { getLocalDay } from "../utils/timeZones.js";
 import { buildDepartureBoard } from "./departureBoard.js";
-import { findDepartures, findNextDeparture, listDayDepartures } from "./departures.js";
+import {
+  findDepartures,
+  findNextDeparture,
+  getDepartureRootStop,
+  listDayDepartures,
+  listFirstDepartureVisits,
+} from "./departures.js";
 import { listLineDirections } from "./lineDirections.js";
-import { findNextServiceDay, getServiceDayStart, listServiceDays } from "./serviceDays.js";
-import { getTripPattern, isDeparture } from "./stopTimes.js";
+import { findEarliestRunningDay, findNextServiceDay, getServiceDayStart } from "./serviceDays.js";
 
 /**
  * Returns `{ departures, emptyReason }`: up to `limit` departures of the next 24 hours, else the first later one.
@@ -23,20 +27,12 @@ export function findNextStopDepartures(schedule, { stopId, mode, lineId = null, 
 }
 
 function findNextTripStart(schedule, direction, at) {
-  const originVisits = direction.patterns
-    .map((pattern) => ({
-      pattern,
-      stopPosition: pattern.stopIndexes.findIndex((_stopIndex, stopPosition) =>
-        isDeparture(pattern, stopPosition),
-      ),
-    }))
-    .filter(({ stopPosition }) => stopPosition >= 0);
+  const originVisits = listFirstDepartureVisits(direction.patterns);
   const patterns = originVisits.map((visit) => visit.pattern);
-  const [earliestDay = getLocalDay(schedule.feed.timezone, at)] = listServiceDays(schedule, at, at);
 
   let tripStart = null;
   const isBeforeTripStart = (otherAt) => tripStart === null || otherAt < tripStart.departureAt;
-  let serviceDay = findNextServiceDay(schedule, patterns, earliestDay);
+  let serviceDay = findNextServiceDay(schedule, patterns, findEarliestRunningDay(schedule, at));
   // Service days overlap, so a later day can have an earlier trip.
   while (serviceDay !== null && isBeforeTripStart(getServiceDayStart(schedule, serviceDay))) {
     const departure = listDayDepartures(schedule, originVisits, serviceDay).find(
@@ -52,8 +48,6 @@ function findNextTripStart(schedule, direction, at) {
 export function findNextLineDepartures(schedule, { line, at }) {
   return listLineDirections(schedule, line).flatMap((direction) => {
     const departure = findNextTripStart(schedule, direction, at);
-    if (!departure) return [];
-    const stopIndex = getTripPattern(schedule, departure.tripIndex).stopIndexes[departure.stopPosition];
-    return [{ ...departure, originStop: schedule.stops[schedule.stops[stopIndex].rootIndex] }];
+    return departure ? [{ ...departure, originStop: getDepartureRootStop(schedule, departure) }] : [];
   });
 }

@@ -62,6 +62,11 @@ export function createSearchKey(words) {
   return searchKey;
 }
 
+/** Returns the search key of unfolded `text`. */
+export function createTextKey(text) {
+  return createSearchKey(foldWords(text));
+}
+
 /** Like `createSearchKey`, but without synonyms: the "S" of a stop code does not mean "south". */
 export function createCodeKey(words) {
   return SPELLING_START + words.join(WORD_END + SPELLING_START) + WORD_END;

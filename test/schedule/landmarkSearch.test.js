@@ -1,4 +1,4 @@
-// Tests the search of landmarks and the stops that they resolve to.
+/** The search of landmarks and the stops that they resolve to. */
 import { listLandmarks } from "../../src/config/landmarks.js";
 import { resolveLandmarkStop, searchLandmarks } from "../../src/schedule/landmarkSearch.js";
 import { buildSchedule } from "../support/feedBuilder.js";
