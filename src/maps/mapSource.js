@@ -1,7 +1,7 @@
 /** Recognizes a system map's file, and finds its current link on the agency's page. */
 import { Parser } from "htmlparser2";
 import { compareText } from "../utils/textOrder.js";
-import { isWebUrl } from "../utils/urls.js";
+import { isWebUrl, parseUrl } from "../utils/urls.js";
 
 /** PDF readers accept a header anywhere in this many leading bytes. */
 export const SIGNATURE_BYTE_COUNT = 1024;
@@ -13,14 +13,6 @@ export function detectMediaType(bytes) {
   if (text.startsWith("\xff\xd8\xff")) return "image/jpeg";
   // Markup before the header means a web page that quotes one.
   return /^[^<]*%PDF-\d/.test(text) ? "application/pdf" : null;
-}
-
-function resolveUrl(reference, baseUrl) {
-  try {
-    return new URL(reference, baseUrl);
-  } catch {
-    return null;
-  }
 }
 
 function getFileName(url) {
@@ -42,7 +34,7 @@ function getEditionDigits(url) {
 export function findMapLink(html, { pageUrl, mapUrl }) {
   const linkedUrls = [];
   new Parser({
-    onopentag: (name, { href }) => name === "a" && href && linkedUrls.push(resolveUrl(href, pageUrl)),
+    onopentag: (name, { href }) => name === "a" && href && linkedUrls.push(parseUrl(href, pageUrl)),
   }).end(html);
 
   const expectedStem = getNameStem(new URL(mapUrl));

@@ -30,6 +30,12 @@ describe("staying on board", () => {
     expect(runQuery(schedule)[0].legs[0].isContinuation).toBe(false);
   });
 
+  test("passes through a trip of zero duration", async () => {
+    const schedule = await buildBlockSchedule("A 08:00, B 08:10", "C 08:10, Z 08:20", "B 08:10, C 08:10");
+
+    expect(findTriples(schedule)).toEqual([["08:00", "08:20", 0]]);
+  });
+
   test("becomes a transfer after a layover of 120 s", async () => {
     const schedule = await buildBlockSchedule("A 08:00, B 08:10", "B 08:12, Z 08:20");
 

@@ -214,6 +214,15 @@ describe("findNextDeparture", () => {
     expect(formatLocalTime(findNextDeparture(schedule, QUERY).departureAt)).toBe("01-16 01:00");
   });
 
+  test("reaches the last day of a calendar that ends in 9999", async () => {
+    const schedule = await buildSchedule({
+      services: [{ id: "ALL", startDate: "9999-12-31", endDate: "9999-12-31" }],
+      trips: [createTrip("25:00")],
+    });
+
+    expect(findNextDeparture(schedule, QUERY).departureAt).toBe(Date.parse("+010000-01-01T01:00:00-10:00"));
+  });
+
   test("returns null once the service has ended", async () => {
     const schedule = await buildSchedule({
       services: [{ id: "ALL", endDate: "2027-01-11" }],
