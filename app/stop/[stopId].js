@@ -11,6 +11,7 @@ export default function StopScreen() {
   return (
     <ScheduleGate title={t("stopDetail.title")}>
       <StopDetail
+        key={JSON.stringify([stopId, mode, lineId, at])}
         stopId={decodeIdParameter(stopId)}
         requestedMode={mode}
         initialLineId={decodeIdParameter(lineId)}

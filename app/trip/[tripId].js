@@ -12,6 +12,7 @@ export default function TripScreen() {
   return (
     <ScheduleGate title={t("trip.title")}>
       <TripDetail
+        key={JSON.stringify([tripId, date, startSec, stopPosition, stopId])}
         tripId={decodeIdParameter(tripId)}
         serviceDay={parseDay(date)}
         startSec={parseIntegerParameter(startSec)}

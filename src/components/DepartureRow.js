@@ -11,7 +11,7 @@ import { SPACING } from "../theme/layout.js";
 import { formatName } from "../utils/displayNames.js";
 import { getTripPath } from "../utils/routerPaths.js";
 import { AppText } from "./AppText.js";
-import { LineBadge } from "./LineBadge.js";
+import { hasLongName, LineBadge } from "./LineBadge.js";
 import { Pill } from "./Pill.js";
 import { TimeText } from "./TimeText.js";
 import { Touchable } from "./Touchable.js";
@@ -22,7 +22,7 @@ const DepartureButton = memo(function DepartureButton({ status, isPast, isNext, 
   const { t } = useLocale();
   const schedule = useSchedule();
   const columnStyle = useTextColumnStyle(140);
-  const isStacked = useHasLargeText();
+  const isStacked = useHasLargeText() || hasLongName(departure.line);
   const { timezone } = schedule.feed;
   const { departureAt, line, headsign, isApproximate, isFirst, isLast } = departure;
   const color = isPast ? COLORS.textSubtle : COLORS.text;

@@ -7,12 +7,19 @@ import { formatLineName } from "../utils/displayNames.js";
 import { AppText } from "./AppText.js";
 
 const DIMMED_COLORS = { color: COLORS.border, textColor: COLORS.textSecondary };
+const MAX_SHORT_NAME_LENGTH = 8;
+
+/** Some feeds name a line by its whole route, and only the end of that name tells two lines apart. */
+export function hasLongName(line) {
+  return formatLineName(line).length > MAX_SHORT_NAME_LENGTH;
+}
 
 export function LineBadge({ line, isSmall = false, isDimmed = false }) {
   const { color, textColor } = isDimmed ? DIMMED_COLORS : getLineColors(line);
+  const variant = isSmall || hasLongName(line) ? "small" : "label";
   return (
     <View style={[styles.badge, isSmall ? styles.small : styles.regular, { backgroundColor: color }]}>
-      <AppText variant={isSmall ? "small" : "label"} color={textColor} numberOfLines={1}>
+      <AppText variant={variant} color={textColor}>
         {formatLineName(line)}
       </AppText>
     </View>

@@ -5,6 +5,7 @@ import { useLocale } from "../hooks/useLocale.js";
 import { COLORS } from "../theme/colors.js";
 import { RADIUS, SPACING, TOUCH_TARGET } from "../theme/layout.js";
 import { MAX_FONT_SCALE, TYPOGRAPHY } from "../theme/typography.js";
+import { AppText } from "./AppText.js";
 import { Icon } from "./Icon.js";
 import { IconButton } from "./IconButton.js";
 
@@ -15,21 +16,27 @@ export const SearchField = memo(function SearchField({ label, value, onChangeTex
   return (
     <View style={[styles.field, style]}>
       <Icon name="search" size={18} />
-      <TextInput
-        role="searchbox"
-        aria-label={label}
-        placeholder={label}
-        placeholderTextColor={COLORS.textSubtle}
-        value={value}
-        onChangeText={onChangeText}
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="search"
-        maxLength={MAX_SEARCH_LENGTH}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={styles.input}
-        {...inputProps}
-      />
+      <View style={styles.content}>
+        {/* The placeholder of a TextInput cannot wrap, so large text would cut it off. */}
+        {value === "" && (
+          <AppText aria-hidden variant="input" color={COLORS.textSubtle}>
+            {label}
+          </AppText>
+        )}
+        <TextInput
+          role="searchbox"
+          aria-label={label}
+          value={value}
+          onChangeText={onChangeText}
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="search"
+          maxLength={MAX_SEARCH_LENGTH}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          style={styles.input}
+          {...inputProps}
+        />
+      </View>
       {value !== "" && (
         <IconButton
           icon="close-circle"
@@ -53,13 +60,14 @@ const styles = StyleSheet.create({
     borderColor: COLORS.border,
     backgroundColor: COLORS.surface,
   },
+  content: { flex: 1, justifyContent: "center", minHeight: TOUCH_TARGET, marginHorizontal: SPACING.sm },
   input: {
-    flex: 1,
-    minWidth: 0,
+    position: "absolute",
+    width: "100%",
+    height: "100%",
+    padding: 0,
     outlineWidth: 0,
     outlineStyle: "solid",
-    minHeight: TOUCH_TARGET,
-    paddingHorizontal: SPACING.sm,
     ...TYPOGRAPHY.input,
     color: COLORS.text,
   },

@@ -5,12 +5,15 @@
  */
 import { skipToken, useQuery, useQueryClient } from "@tanstack/react-query";
 import { router } from "expo-router";
+import { useActiveInstalledSystem } from "./useSystems.js";
 
 const SNAPSHOT_QUERY_KEY = ["itinerarySnapshot"];
 
-/** Returns the snapshot, or undefined until the rider opens an itinerary. */
+/** Returns the snapshot, or null unless the rider has opened an itinerary of the active system. */
 export function useItinerarySnapshot() {
-  return useQuery({ queryKey: SNAPSHOT_QUERY_KEY, queryFn: skipToken, gcTime: Infinity }).data;
+  const { data: snapshot } = useQuery({ queryKey: SNAPSHOT_QUERY_KEY, queryFn: skipToken, gcTime: Infinity });
+  const activeSystemId = useActiveInstalledSystem()?.systemId;
+  return snapshot && snapshot.openSchedule.systemId === activeSystemId ? snapshot : null;
 }
 
 /** Returns `openItinerary(snapshot)`. */

@@ -6,13 +6,17 @@ import { formatName } from "../utils/displayNames.js";
 import { useAdapters } from "./useAppContext.js";
 import { useLocale } from "./useLocale.js";
 import { getMinuteStart, useClockValue } from "./useNow.js";
+import { useOpenSchedule } from "./useSchedule.js";
 
 /** Returns `{ canSetAlarm, openSheet, sheetProps }`. `sheetProps` are those of `AlarmSheet`, or null while it is closed. */
 export function useTripAlarmSheet(stopTimes, boardingIndex) {
   const { t } = useLocale();
   const { clock } = useAdapters();
+  const { fileName } = useOpenSchedule();
   // The props are fixed, so that a clock tick does not shift the rider's choice to another stop.
-  const [sheetProps, setSheetProps] = useState(null);
+  const [sheet, setSheet] = useState(null);
+  // A sync closes the sheet, because its arrival times are those of the replaced schedule.
+  const sheetProps = sheet?.fileName === fileName ? sheet.props : null;
   const listStopsAhead = (nowAt) =>
     selectAlightingStops(stopTimes, { boardingIndex, at: getMinuteStart(nowAt) });
   const canSetAlarm = useClockValue((nowAt) => listStopsAhead(nowAt).length > 0);
@@ -26,7 +30,8 @@ export function useTripAlarmSheet(stopTimes, boardingIndex) {
       summary: formatTripName(t, trip),
     }));
     const currentTripStops = alightingStops.filter(({ trip }) => trip === alightingStops[0].trip);
-    setSheetProps({ targets, initialIndex: currentTripStops.length - 1, onClose: () => setSheetProps(null) });
+    const props = { targets, initialIndex: currentTripStops.length - 1, onClose: () => setSheet(null) };
+    setSheet({ fileName, props });
   }
 
   return { canSetAlarm, openSheet, sheetProps };

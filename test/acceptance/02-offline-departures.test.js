@@ -2,7 +2,7 @@
 import { screen } from "@testing-library/react-native";
 import { parseLocalTime } from "../support/feedBuilder.js";
 import { renderApp } from "../support/renderApp.js";
-import { chooseDateTime, pressButton, setOnline } from "../support/screenActions.js";
+import { chooseDateTime, getLabels, pressButton, setOnline } from "../support/screenActions.js";
 import { buildTrips, getDepartureLabels } from "../support/stopScreen.js";
 
 test("offline, a stop shows tomorrow's departures from 06:00 with the first and last marked", async () => {
@@ -28,6 +28,7 @@ test("offline, a stop shows tomorrow's departures from 06:00 with the first and 
   await pressButton(/^Ala Moana Center/);
   await chooseDateTime(parseLocalTime("06:00", "2027-01-12"));
 
+  expect(getLabels(/^Change /)).toEqual(["Change date, Tomorrow", "Change time, 6:00 AM"]);
   expect(getDepartureLabels()).toEqual([
     "Line 2 to Waikiki, 6:15 AM, first of the day",
     "Line 2 to Waikiki, 12:00 PM",

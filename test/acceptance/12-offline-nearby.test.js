@@ -22,6 +22,8 @@ test.each([
     expect(screen.queryByText(onlineText)).toBeNull();
     expect(getDepartureLabels()[0]).toBe("Line 2 to Waikiki, 8:00 AM, first of the day");
     expect(screen.getByRole("button", { name: "Walk here" })).toBeEnabled();
+    expect(screen.getByRole("button", { name: "Add to Favorites" })).toBeEnabled();
+    expect(screen.getByTestId("map-pin")).toBeOnTheScreen();
     expect(server.requests).toEqual([]);
 
     await setOnline(adapters, true);

@@ -1,7 +1,9 @@
 // Launches the app with links that name nothing or are malformed. A render error would fail a test through the console.
 import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { BackHandler } from "react-native";
 import { TWO_MODE_FEED as feed } from "../support/favoritesApp.js";
+import { parseLocalTime } from "../support/feedBuilder.js";
 import { renderApp } from "../support/renderApp.js";
 import { pressButton } from "../support/screenActions.js";
 import { routeContext } from "../support/setup/routeContext.js";
@@ -117,3 +119,24 @@ test("Android's Back button leads from a cold link to the tabs, and then leaves 
   expect(await screen.findByText("All stops")).toBeOnTheScreen();
   expect(await pressHardwareBack()).toBe(false);
 });
+
+test("a link to the open stop applies its own time", async () => {
+  await renderApp({ feed, url: `/stop/A?at=${parseLocalTime("06:00")}` });
+  await screen.findByLabelText("Change time, 6:00 AM");
+
+  await act(async () => router.navigate(`/stop/A?at=${parseLocalTime("09:00")}`));
+
+  expect(await screen.findByLabelText("Change time, 9:00 AM")).toBeOnTheScreen();
+});
+
+test.each(["/timetable/stop/A?", "/timetable/line/2?directionId=0&"])(
+  "a link to the open %s applies its own date",
+  async (pathPrefix) => {
+    await renderApp({ feed, url: `${pathPrefix}date=2027-01-13` });
+    await screen.findByLabelText("Change date, Wed, Jan 13");
+
+    await act(async () => router.navigate(`${pathPrefix}date=2027-01-16`));
+
+    expect(await screen.findByLabelText("Change date, Sat, Jan 16")).toBeOnTheScreen();
+  },
+);

@@ -1,6 +1,7 @@
 // Tests the itinerary screen. The time is Monday at 07:00.
 import "../support/bottomSheetMock.js";
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 import { encodeAlerts, serveAdvisorySources } from "../support/advisoryFixtures.js";
 import { buildStops, buildTrip } from "../support/plannerFixtures.js";
 import { openFirstItinerary, renderSearch } from "../support/plannerScreen.js";
@@ -140,4 +141,18 @@ test("keeps its own stops and times after a sync, while the results follow the n
   expect(screen.getByText("Middle")).toBeOnTheScreen();
   expect(screen.getByText("7:15 AM")).toBeOnTheScreen();
   expect(screen.getByText(/^The schedule was updated after you opened this trip/)).toBeOnTheScreen();
+});
+
+test("a link to it leads to the system picker after its system was removed", async () => {
+  await renderItinerary();
+  await pressButton("Back");
+  await pressControl("tab", "More");
+  await pressButton("Switch System");
+  await pressButton("Remove TheBus and Skyline");
+  await pressButton("Remove");
+  await screen.findByText("Welcome to Alanui");
+
+  await act(async () => router.push("/itinerary"));
+
+  expect(await screen.findByText("Welcome to Alanui")).toBeOnTheScreen();
 });

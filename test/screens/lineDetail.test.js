@@ -1,5 +1,6 @@
 // Tests Line detail and the timetable that it opens. 2027-01-08 is a Friday.
 import { screen } from "@testing-library/react-native";
+import { confirmPicker } from "../support/fakeViews.js";
 import { parseLocalTime } from "../support/feedBuilder.js";
 import { buildLineTrip } from "../support/lineTrips.js";
 import { renderApp } from "../support/renderApp.js";
@@ -101,4 +102,16 @@ test("says that an unknown line is not found", async () => {
   await renderApp({ feed, url: "/line/41" });
 
   expect(await screen.findByText("Line not found")).toBeOnTheScreen();
+});
+
+test("a line's timetable shows another date from the stop at which that date's trips start", async () => {
+  const services = [...feed.services, { id: "SATURDAY", weekdays: "0000010" }];
+  const trips = [...feed.trips, buildLineTrip("BC", "09:00", { ...outbound, serviceId: "SATURDAY" })];
+  await renderApp({ feed: { services, trips }, url: "/timetable/line/40?directionId=0&date=2027-01-11" });
+
+  await pressButton(/^Change date/);
+  await confirmPicker(parseLocalTime("12:00", "2027-01-16"));
+
+  expect(screen.getByLabelText("Change stop, B")).toBeOnTheScreen();
+  expect(getDepartureLabels()).toEqual(["Line 40 to Makaha, 9:00 AM, first of the day, last of the day"]);
 });

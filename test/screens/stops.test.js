@@ -178,3 +178,12 @@ describe("the mode switch", () => {
     expect(screen.queryByRole("radio", { name: "Bus" })).not.toBeOnTheScreen();
   });
 });
+
+test("a mode whose service has ended says so in place of a failed search", async () => {
+  const services = [{ id: "ENDED", endDate: "2027-01-05" }];
+  await renderApp({ feed: { ...feed, services, trips: [busTrip, { ...railTrip, serviceId: "ENDED" }] } });
+
+  await pressControl("radio", "Rail");
+
+  expect(await screen.findByText(/^None of these stops is served again/)).toBeOnTheScreen();
+});

@@ -162,3 +162,9 @@ describe("with the schedule file missing", () => {
     expect(await screen.findByText(expectedText)).toBeOnTheScreen();
   });
 });
+
+test.each(["/stops", "/lines"])("%s says that the schedule has ended", async (url) => {
+  await renderApp({ url, feed: describeFeed(["08:00"], { endDate: "2027-01-04" }) });
+
+  expect(await screen.findByText(/^This schedule ended on Jan 4, 2027/)).toBeOnTheScreen();
+});

@@ -12,6 +12,7 @@ export default function LineTimetableScreen() {
   return (
     <ScheduleGate title={t("timetable.title")}>
       <LineTimetable
+        key={JSON.stringify([lineId, directionId, date])}
         lineId={decodeIdParameter(lineId)}
         directionId={parseIntegerParameter(directionId)}
         initialDay={parseDay(date)}

@@ -12,6 +12,7 @@ export default function StopTimetableScreen() {
   return (
     <ScheduleGate title={t("timetable.title")}>
       <StopTimetable
+        key={JSON.stringify([stopId, mode, lineId, date])}
         stopId={decodeIdParameter(stopId)}
         requestedMode={mode}
         initialLineId={decodeIdParameter(lineId)}

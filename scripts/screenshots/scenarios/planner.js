@@ -7,7 +7,7 @@ export async function runScenario(driver) {
   const firstResult = findButton(/^Leave .* arrive/);
 
   async function chooseLandmark(searchText, name) {
-    await page.getByPlaceholder("Place, stop name or number").fill(searchText);
+    await page.getByRole("searchbox", { name: "Place, stop name or number" }).fill(searchText);
     await findButton(name).click();
   }
 

@@ -1,7 +1,7 @@
 /** The Stops tab: the list, search, recent stops and the mode switch. */
 
 export async function runScenario({ page, feed, findText, openTab, saveScreenshot }) {
-  const searchField = page.getByPlaceholder("Stop name or number");
+  const searchField = page.getByRole("searchbox", { name: "Stop name or number" });
 
   await findText("All stops").waitFor();
   await saveScreenshot("list");

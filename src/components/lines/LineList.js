@@ -9,6 +9,7 @@ import { useSchedule } from "../../hooks/useSchedule.js";
 import { formatLineTitle, formatLongName } from "../../i18n/lineFormats.js";
 import { formatList } from "../../i18n/valueFormats.js";
 import { searchLines } from "../../schedule/lineSearch.js";
+import { SPACING } from "../../theme/layout.js";
 import { formatName } from "../../utils/displayNames.js";
 import { getLinePath } from "../../utils/routerPaths.js";
 import { CardSegment } from "../Card.js";
@@ -16,6 +17,7 @@ import { EmptyState } from "../EmptyState.js";
 import { LineBadge } from "../LineBadge.js";
 import { ListRow } from "../ListRow.js";
 import { ScreenList } from "../ScreenList.js";
+import { ExpiryNote } from "../sync/ExpiryNote.js";
 
 const LineRow = memo(function LineRow({ line, headsign }) {
   const { t } = useLocale();
@@ -45,7 +47,8 @@ export const LineList = memo(function LineList({ searchText }) {
     () => searchLines(schedule, { searchText, mode, day }),
     [schedule, searchText, mode, day],
   );
-  const emptyMessage = searchText.trim() ? t(`lines.noMatch.${mode}`, { searchText }) : t("lines.noneListed");
+  const isSearching = searchText.trim() !== "";
+  const emptyMessage = isSearching ? t(`lines.noMatch.${mode}`, { searchText }) : t("lines.noneListed");
   return (
     <ScreenList
       data={matches}
@@ -56,6 +59,7 @@ export const LineList = memo(function LineList({ searchText }) {
       )}
       keyExtractor={({ line }) => line.id}
       scrollResetKey={`${mode} ${searchText}`}
+      ListHeaderComponent={isSearching ? null : <ExpiryNote style={styles.note} />}
       ListEmptyComponent={<EmptyState icon="search" title={t("lines.noMatchTitle")} message={emptyMessage} />}
     />
   );
@@ -63,4 +67,5 @@ export const LineList = memo(function LineList({ searchText }) {
 
 const styles = StyleSheet.create({
   badge: { minWidth: 50 },
+  note: { marginBottom: SPACING.md },
 });

@@ -1,15 +1,15 @@
 /** The map of the current mode's network, with its loading, empty and error states. */
-import { ActivityIndicator, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNetworkQuery } from "../../hooks/useMapGeometry.js";
 import { useMode } from "../../hooks/useMode.js";
 import { useTranslatedNetwork } from "../../hooks/useTranslatedNetwork.js";
 import { useViewport } from "../../hooks/useViewport.js";
-import { COLORS } from "../../theme/colors.js";
 import { MAP_COLORS } from "../../theme/mapColors.js";
 import { EmptyState, ErrorState } from "../EmptyState.js";
 import { ScreenScroll } from "../Screen.js";
 import { InteractiveNetwork } from "./InteractiveNetwork.js";
+import { MapSkeleton } from "./MapSkeleton.js";
 
 function NetworkContent({ viewport }) {
   const { t } = useLocale();
@@ -23,16 +23,7 @@ function NetworkContent({ viewport }) {
       </ScreenScroll>
     );
   }
-  if (!network || !viewport) {
-    return (
-      <ActivityIndicator
-        size="large"
-        color={COLORS.primary}
-        aria-label={t("common.loading")}
-        style={styles.spinner}
-      />
-    );
-  }
+  if (!network || !viewport) return <MapSkeleton viewport={viewport} />;
   if (network.lines.length === 0) {
     return (
       <ScreenScroll>
@@ -54,5 +45,4 @@ export function NetworkMap() {
 
 const styles = StyleSheet.create({
   frame: { flex: 1, backgroundColor: MAP_COLORS.background },
-  spinner: { flex: 1 },
 });

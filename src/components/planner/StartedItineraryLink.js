@@ -2,7 +2,6 @@
 import { useItinerarySnapshot, useOpenItinerary } from "../../hooks/useItinerarySnapshot.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
-import { useOpenSchedule } from "../../hooks/useSchedule.js";
 import { formatEndpointName } from "../../i18n/itineraryFormats.js";
 import { ACCENTS } from "../../theme/colors.js";
 import { MS_PER_MINUTE } from "../../utils/calendarDays.js";
@@ -15,11 +14,10 @@ const MAX_DELAY_MS = 30 * MS_PER_MINUTE;
 
 export function StartedItineraryLink() {
   const { t } = useLocale();
-  const { systemId } = useOpenSchedule();
   const nowAt = useNow();
   const snapshot = useItinerarySnapshot();
   const openItinerary = useOpenItinerary();
-  if (snapshot?.openSchedule.systemId !== systemId) return null;
+  if (!snapshot) return null;
   const { departureAt, arrivalAt } = snapshot.itinerary;
   if (nowAt <= departureAt || nowAt > arrivalAt + MAX_DELAY_MS) return null;
   return (

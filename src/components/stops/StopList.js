@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import { memo, useMemo } from "react";
 import { useMode } from "../../hooks/useMode.js";
 import { getStopPath } from "../../utils/routerPaths.js";
+import { ExpiryNote } from "../sync/ExpiryNote.js";
 import { StopSearchList } from "./StopSearchList.js";
 
 function openStop(stop, mode) {
@@ -16,6 +17,7 @@ export const StopList = memo(function StopList({ searchText }) {
     <StopSearchList
       searchText={searchText}
       modes={modes}
+      header={searchText.trim() === "" ? <ExpiryNote /> : null}
       onSelectStop={openStop}
       onSelectLandmark={({ stop }) => openStop(stop, mode)}
     />

@@ -43,6 +43,8 @@ export function StopSearchList({
   const { t } = useLocale();
   const day = useCurrentDay();
   const items = useStopListItems({ searchText, modes, day, hasLandmarkSection });
+  const noMatchKey = modes.length > 1 ? "planner.noMatch" : `stops.noMatch.${modes[0]}`;
+  const emptyMessage = searchText.trim() === "" ? t("stops.noneListed") : t(noMatchKey, { searchText });
 
   function renderItem({ item, index }) {
     if (item.type === "heading") return <SectionHeading title={t(item.titleKey)} style={styles.heading} />;
@@ -65,13 +67,7 @@ export function StopSearchList({
       keyExtractor={(item) => item.key}
       getItemType={(item) => item.type}
       ListHeaderComponent={header}
-      ListEmptyComponent={
-        <EmptyState
-          icon="search"
-          title={t("stops.noMatchTitle")}
-          message={t(modes.length > 1 ? "planner.noMatch" : `stops.noMatch.${modes[0]}`, { searchText })}
-        />
-      }
+      ListEmptyComponent={<EmptyState icon="search" title={t("stops.noMatchTitle")} message={emptyMessage} />}
     />
   );
 }

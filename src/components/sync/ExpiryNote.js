@@ -12,12 +12,17 @@ export function openMoreTab() {
   else router.navigate("/more");
 }
 
-export function ExpiryNote() {
+export function ExpiryNote({ style }) {
   const { t } = useLocale();
   const warning = useValidityWarning();
   if (!warning) return null;
   return (
-    <Touchable aria-label={warning.message} accessibilityHint={t("sync.openHint")} onPress={openMoreTab}>
+    <Touchable
+      aria-label={warning.message}
+      accessibilityHint={t("sync.openHint")}
+      onPress={openMoreTab}
+      style={style}
+    >
       <Note {...warning}>
         <Icon name="chevron-forward" size={18} color={TONES[warning.tone].text} />
       </Note>

@@ -24,12 +24,14 @@ function DirectionTimetable({ line, direction, initialDay }) {
     () => listTimetableStops(schedule, { direction, serviceDay }),
     [schedule, direction, serviceDay],
   );
-  const [stopId, setStopId] = useState(mainStop?.id);
+  const [chosenStopId, setChosenStopId] = useState(null);
+  // The main stop depends on the date, and a sync may remove the chosen stop.
+  const stop = findRootStop(schedule, chosenStopId) ?? mainStop;
+  const stopId = stop?.id;
   const scope = useMemo(
     () => ({ stopId, mode: line.mode, lineId: line.id, direction }),
     [stopId, line, direction],
   );
-  const stop = findRootStop(schedule, stopId);
   if (!stop) return <TimetableNotFound />;
 
   const stopName = formatName(stop.name);
@@ -54,7 +56,7 @@ function DirectionTimetable({ line, direction, initialDay }) {
           line={line}
           rows={rows}
           selectedStop={stop}
-          onSelect={({ id }) => setStopId(id)}
+          onSelect={({ id }) => setChosenStopId(id)}
           onClose={() => setIsChoosingStop(false)}
         />
       )}
