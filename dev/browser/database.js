@@ -29,12 +29,12 @@ async function selectRows(connection, sql, parameters) {
 
 export function createMemoryDatabase(fileSystem) {
   // Copying a database into SQLite is slow, so an unchanged one stays open for the next reader of its path.
-  let idle = null;
+  let idleDatabase = null;
 
   async function openConnection(path) {
     const hasContent = (await fileSystem.getFileSize(path)) > 0;
-    const previous = idle;
-    idle = null;
+    const previous = idleDatabase;
+    idleDatabase = null;
     if (hasContent && previous?.path === path) return previous.connection;
     await previous?.connection.closeAsync();
     if (hasContent) return deserializeDatabaseAsync(await fileSystem.readFile(path), OPEN_OPTIONS);
@@ -65,7 +65,7 @@ export function createMemoryDatabase(fileSystem) {
         getRows: (sql, parameters = []) => selectRows(connection, sql, parameters),
         async close() {
           if (hasChanged) await saveAndClose(path, connection);
-          else idle = { path, connection };
+          else idleDatabase = { path, connection };
         },
       };
     },

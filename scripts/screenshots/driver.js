@@ -35,6 +35,22 @@ export function createDriver({
     await input.waitFor({ state: "detached" });
   }
 
+  function findText(text) {
+    // Inactive screens stay in the document.
+    return page.getByText(text).and(page.locator(":visible:not([aria-hidden=true] *)")).first();
+  }
+
+  function findButton(name) {
+    return page.getByRole("button", { name }).first();
+  }
+
+  async function saveScreenshot(name, { delayMs = TRANSITION_DURATION_MS } = {}) {
+    await page.waitForTimeout(delayMs);
+    await page.screenshot({ path: `${outputPrefix}${name}.png`, style: SCREENSHOT_CSS });
+    const violations = options.isAuditEnabled ? await auditScreen(page) : [];
+    errorMessages.push(...violations.map((message) => `Audit of ${name}: ${message}`));
+  }
+
   async function setOnline(isOnline) {
     await context.setOffline(!isOnline);
     // On a computer without a network, the browser is always offline and fires no event.
@@ -47,15 +63,15 @@ export function createDriver({
     serverUrl,
     allowConsoleError,
     getNow,
+    findText,
+    findButton,
+    saveScreenshot,
     startInstall: () => page.getByText(TRANSIT_SYSTEMS[0].name).first().click(),
     pickDate: (isoDate) => confirmPicker("date", isoDate),
     pickTime: (time) => confirmPicker("time", time),
     openRoute: (href) => page.evaluate((target) => globalThis.preview.router.push(target), href),
     goBack: () => page.evaluate(() => globalThis.preview.router.back()),
     goOnline: () => setOnline(true),
-
-    // Inactive screens stay in the document.
-    findText: (text) => page.getByText(text).and(page.locator(":visible:not([aria-hidden=true] *)")).first(),
 
     async waitForInstall() {
       const tabBar = page.getByRole("tablist");
@@ -66,11 +82,10 @@ export function createDriver({
       }
     },
 
-    async saveScreenshot(name, { delayMs = TRANSITION_DURATION_MS } = {}) {
-      await page.waitForTimeout(delayMs);
-      await page.screenshot({ path: `${outputPrefix}${name}.png`, style: SCREENSHOT_CSS });
-      const violations = options.isAuditEnabled ? await auditScreen(page) : [];
-      errorMessages.push(...violations.map((message) => `Audit of ${name}: ${message}`));
+    async captureScreen(buttonName, expectedText, screenshotName) {
+      await findButton(buttonName).click();
+      await findText(expectedText).waitFor();
+      await saveScreenshot(screenshotName);
     },
 
     async scrollDown(distancePx) {

@@ -1,4 +1,4 @@
-/** Wraps a screen that needs the schedule, and stands in for it until the schedule is open. */
+/** Wraps a screen that needs the schedule, and shows a skeleton or the recovery until the schedule is open. */
 import { Redirect } from "expo-router";
 import { OpenScheduleContext, useScheduleQuery } from "../hooks/useSchedule.js";
 import { useActiveInstalledSystem } from "../hooks/useSystems.js";

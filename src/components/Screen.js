@@ -10,7 +10,7 @@ import { AppText } from "./AppText.js";
 import { IconButton } from "./IconButton.js";
 
 /** A screen that a deep link opened may have no screen below it. */
-export function navigateBack() {
+function navigateBack() {
   if (router.canGoBack()) router.back();
   else router.replace("/");
 }

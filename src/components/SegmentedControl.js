@@ -7,9 +7,9 @@ import { AppText } from "./AppText.js";
 import { Icon } from "./Icon.js";
 import { Touchable } from "./Touchable.js";
 
-export function SegmentedControl({ options, value, onChange, style }) {
+export function SegmentedControl({ options, value, onChange }) {
   return (
-    <View role="radiogroup" style={[styles.group, style]}>
+    <View role="radiogroup" style={styles.group}>
       {options.map((option) => {
         const isSelected = option.value === value;
         const color = isSelected ? COLORS.onPrimary : COLORS.textSecondary;

@@ -8,7 +8,7 @@ import { AppText } from "./AppText.js";
 import { Touchable } from "./Touchable.js";
 
 /** `marker` is "regular", "major" (large and filled), "minor" (small, on a thin track) or "none". */
-export function StripTrack({ line, marker = "regular", isFirst = false, isLast = false, isDimmed = false }) {
+function StripTrack({ line, marker = "regular", isFirst = false, isLast = false, isDimmed = false }) {
   const color = getPathColor(line);
   const segmentStyle = [styles.segment, marker === "minor" && styles.thinSegment];
   return (

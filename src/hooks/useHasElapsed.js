@@ -8,11 +8,11 @@ export function useHasElapsed(at) {
   const { clock } = useAdapters();
   const hasElapsed = useClockValue((nowAt) => nowAt >= at);
   const isDueSoon = useClockValue((nowAt) => nowAt < at && at - nowAt <= MS_PER_MINUTE);
-  const [timeoutCount, countTimeout] = useReducer((count) => count + 1, 0);
+  const [timeoutCount, incrementTimeoutCount] = useReducer((count) => count + 1, 0);
   // useClockValue reads the clock each minute and on each render, so this timer forces a render at `at`.
   // The dependency on timeoutCount restarts a timer that fired early.
   useEffect(() => {
-    if (isDueSoon) return clock.setTimer(countTimeout, at - clock.getNow());
+    if (isDueSoon) return clock.setTimer(incrementTimeoutCount, at - clock.getNow());
   }, [at, clock, isDueSoon, timeoutCount]);
   return hasElapsed;
 }

@@ -11,6 +11,5 @@ export function useMapInstall(systemId, asset) {
   const task = useProgressTask((_input, options) =>
     installMap(context, { ...options, systemId, asset, onChannelChange: setRendererChannel }),
   );
-  // Deleting a map in the manager cancels its render.
-  return { ...task, error: task.error?.code === "CANCELLED" ? null : task.error, rendererChannel };
+  return { ...task, rendererChannel };
 }

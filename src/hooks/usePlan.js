@@ -5,7 +5,7 @@ import { searchPlan } from "../services/planner.service.js";
 import { useSchedule } from "./useSchedule.js";
 
 /**
- * Returns `{ result, error, retry }`. `result` is `{ plan, request, isComplete }`, or null before the first search.
+ * Returns `{ result, error, retrySearch }`. `result` is `{ plan, request, isComplete }`, or null before the first search.
  * When `request` changes, a complete result stays until the new one is complete. `request` must be memoized, and must
  * change with the schedule.
  */
@@ -37,5 +37,5 @@ export function usePlan(request) {
     return () => clearTimeout(timer);
   }, [isFocused, currentProgress, schedule, request]);
 
-  return { result, error: currentProgress?.error, retry: () => setProgress(null) };
+  return { result, error: currentProgress?.error, retrySearch: () => setProgress(null) };
 }

@@ -10,8 +10,8 @@ import { useNow } from "./useNow.js";
 const MAX_FIX_AGE_MS = 2 * MS_PER_MINUTE;
 
 /**
- * Returns `{ position, error, retry }`. While `isEnabled` and the screen is visible, it takes a fix each minute. After
- * an error it waits for `retry`, so that a denied permission is not requested again.
+ * Returns `{ position, error, retryFix }`. While `isEnabled` and the screen is visible, it takes a fix each minute. After
+ * an error it waits for `retryFix`, so that a denied permission is not requested again.
  */
 export function usePlannerPosition(isEnabled) {
   const context = useAppContext();
@@ -38,5 +38,5 @@ export function usePlannerPosition(isEnabled) {
     if (needsFix) refetch({ cancelRefetch: false });
   }, [needsFix, fix, refetch]);
 
-  return { position: fixAgeMs <= MAX_FIX_AGE_MS ? fix.position : null, error, retry: refetch };
+  return { position: fixAgeMs <= MAX_FIX_AGE_MS ? fix.position : null, error, retryFix: refetch };
 }

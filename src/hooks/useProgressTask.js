@@ -50,6 +50,7 @@ export function useProgressTask(runTask) {
     isSuccess,
     percent,
     result: data,
-    error,
+    // Removing a system or a map cancels its task from outside this hook.
+    error: error?.code === "CANCELLED" ? null : error,
   };
 }

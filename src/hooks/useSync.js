@@ -8,7 +8,5 @@ const ACTIONS = { check: checkSystem, sync: syncSystem };
 /** Returns a progress task whose input is `{ action, system }`, where `action` is "check" or "sync". */
 export function useSync() {
   const context = useAppContext();
-  const task = useProgressTask(({ action, system }, options) => ACTIONS[action](context, system, options));
-  // Removing the system cancels its sync from outside the task.
-  return { ...task, error: task.error?.code === "CANCELLED" ? null : task.error };
+  return useProgressTask(({ action, system }, options) => ACTIONS[action](context, system, options));
 }

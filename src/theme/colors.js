@@ -4,7 +4,6 @@ export const COLORS = {
   primary: "#2563EB",
   primaryText: "#1D4ED8",
   primaryTint: "#EFF6FF",
-  primaryBorder: "#BFDBFE",
   onPrimary: "#FFFFFF",
   text: "#0F172A",
   textSecondary: "#475569",

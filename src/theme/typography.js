@@ -1,6 +1,6 @@
 /** Text styles. Each weight is its own font family, because Android does not select a loaded font by weight. */
 
-export const FONT_FAMILIES = {
+const FONT_FAMILIES = {
   regular: "Inter_400Regular",
   semibold: "Inter_600SemiBold",
   bold: "Inter_700Bold",

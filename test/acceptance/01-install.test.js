@@ -1,4 +1,4 @@
-// Acceptance check 1: the first install.
+/** Acceptance check 1: the first install. */
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp.js";
 import { pressButton } from "../support/screenActions.js";

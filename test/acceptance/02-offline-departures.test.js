@@ -1,4 +1,4 @@
-// Acceptance check 2: departures for another date without a connection.
+/** Acceptance check 2: departures for another date without a connection. */
 import { screen } from "@testing-library/react-native";
 import { parseLocalTime } from "../support/feedBuilder.js";
 import { renderApp } from "../support/renderApp.js";

@@ -1,4 +1,4 @@
-// Acceptance check 3: the Lines tab lists only the current mode's lines.
+/** Acceptance check 3: the Lines tab lists only the current mode's lines. */
 import { screen } from "@testing-library/react-native";
 import { buildLineTrip } from "../support/lineTrips.js";
 import { renderApp } from "../support/renderApp.js";

@@ -1,4 +1,4 @@
-// Acceptance check 4: Nearest with location allowed.
+/** Acceptance check 4: Nearest with location allowed. */
 import { screen } from "@testing-library/react-native";
 import { buildLineTrip } from "../support/lineTrips.js";
 import { renderApp } from "../support/renderApp.js";

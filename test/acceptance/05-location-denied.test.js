@@ -1,4 +1,4 @@
-// Acceptance check 5: Nearest with location denied.
+/** Acceptance check 5: Nearest with location denied. */
 import { screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp.js";
 import { getLabels, pressButton, pressControl, typeSearchText } from "../support/screenActions.js";

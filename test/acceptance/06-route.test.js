@@ -1,4 +1,4 @@
-// Acceptance check 6: a route between two stops of one line, and its path on the map.
+/** Acceptance check 6: a route between two stops of one line, and its path on the map. */
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildTrip } from "../support/plannerFixtures.js";
 import { chooseEndpoint, findItineraryLabels, openFirstItinerary } from "../support/plannerScreen.js";

@@ -1,4 +1,4 @@
-// Acceptance check 7: a 5-minute alarm for an itinerary that arrives in 20 minutes.
+/** Acceptance check 7: a 5-minute alarm for an itinerary that arrives in 20 minutes. */
 import { screen } from "@testing-library/react-native";
 import { renderWithAlarm } from "../support/alarmScreen.js";
 import { parseLocalTime } from "../support/feedBuilder.js";

@@ -1,4 +1,4 @@
-// Acceptance check 8: a favorite survives a restart, and a swipe deletes it.
+/** Acceptance check 8: a favorite survives a restart, and a swipe deletes it. */
 import { screen } from "@testing-library/react-native";
 import { renderFavorites, swipeFavorite } from "../support/favoritesScreen.js";
 import { getLabels, pressControl } from "../support/screenActions.js";

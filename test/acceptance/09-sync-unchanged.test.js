@@ -1,4 +1,4 @@
-// Acceptance check 9: a sync with an unchanged feed.
+/** Acceptance check 9: a sync with an unchanged feed. */
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp.js";
 import { pressButton, pressControl } from "../support/screenActions.js";

@@ -1,4 +1,4 @@
-// Acceptance check 10: a sync with the server unreachable.
+/** Acceptance check 10: a sync with the server unreachable. */
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp.js";
 import { pressButton, pressControl } from "../support/screenActions.js";

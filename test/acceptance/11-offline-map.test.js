@@ -1,4 +1,4 @@
-// Acceptance check 11: a downloaded map zooms and pans offline.
+/** Acceptance check 11: a downloaded map zooms and pans offline. */
 import { screen, waitFor } from "@testing-library/react-native";
 import { fireGesture } from "../support/gestures.js";
 import { downloadSystemMap, getLayerFrame, openSystemMap, renderMapTab } from "../support/mapScreen.js";

@@ -1,4 +1,4 @@
-// Acceptance check 12: Stop detail without a connection.
+/** Acceptance check 12: Stop detail without a connection. */
 import { screen } from "@testing-library/react-native";
 import { buildSearchRoute, KOPE_SHOP, servePlaces } from "../support/placesServer.js";
 import { renderApp } from "../support/renderApp.js";

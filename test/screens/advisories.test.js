@@ -1,4 +1,4 @@
-// The advisory list, an advisory's full text, and the note on schedule screens.
+/** The advisory list, an advisory's full text, and the note on schedule screens. */
 import { screen } from "@testing-library/react-native";
 import {
   buildAlertListing,

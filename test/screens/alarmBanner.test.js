@@ -1,4 +1,4 @@
-// Tests an alarm after it is set, and the alarm section of Settings. The alarm is at 07:15, for an arrival at 07:20.
+/** Tests an alarm after it is set, and the alarm section of Settings. The alarm is at 07:15, for an arrival at 07:20. */
 import { act, screen } from "@testing-library/react-native";
 import { createFakeLinking } from "../../dev/fakes/linking.js";
 import { setAlarmForArrival, startAlarmContext } from "../support/alarmContext.js";

@@ -1,4 +1,4 @@
-// Tests the alarm sheet. It is Monday at 07:00, and the default itinerary arrives at 07:20.
+/** Tests the alarm sheet. It is Monday at 07:00, and the default itinerary arrives at 07:20. */
 import { act, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import { createFakeLinking } from "../../dev/fakes/linking.js";

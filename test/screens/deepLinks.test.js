@@ -1,4 +1,4 @@
-// Launches the app with links that name nothing or are malformed. A render error would fail a test through the console.
+/** Launches the app with links that name nothing or are malformed. A render error would fail a test through the console. */
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { BackHandler } from "react-native";

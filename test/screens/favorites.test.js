@@ -1,4 +1,4 @@
-// Tests the star and the Favorites tab.
+/** Tests the star and the Favorites tab. */
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { MS_PER_MINUTE } from "../../src/utils/calendarDays.js";

@@ -1,4 +1,4 @@
-// Tests the itinerary screen. The time is Monday at 07:00.
+/** Tests the itinerary screen. The time is Monday at 07:00. */
 import "../support/bottomSheetMock.js";
 import { act, screen } from "@testing-library/react-native";
 import { router } from "expo-router";

@@ -1,4 +1,4 @@
-// Tests the choice of language and screens in Japanese. The clock starts on Monday at 07:00.
+/** Tests the choice of language and screens in Japanese. The clock starts on Monday at 07:00. */
 import { screen } from "@testing-library/react-native";
 import { createFakeLocalization } from "../../dev/fakes/localization.js";
 import { renderApp } from "../support/renderApp.js";

@@ -1,4 +1,4 @@
-// Tests Line detail and the timetable that it opens. 2027-01-08 is a Friday.
+/** Tests Line detail and the timetable that it opens. 2027-01-08 is a Friday. */
 import { screen } from "@testing-library/react-native";
 import { confirmPicker } from "../support/fakeViews.js";
 import { parseLocalTime } from "../support/feedBuilder.js";

@@ -1,4 +1,4 @@
-// Tests the Lines tab.
+/** Tests the Lines tab. */
 import { screen } from "@testing-library/react-native";
 import { parseLocalTime } from "../support/feedBuilder.js";
 import { buildLineTrip } from "../support/lineTrips.js";

@@ -1,4 +1,4 @@
-// Tests that text from feeds, advisories and riders stays text from the zip to the screen.
+/** Tests that text from feeds, advisories and riders stays text from the zip to the screen. */
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { getPlannerPath } from "../../src/utils/plannerPaths.js";

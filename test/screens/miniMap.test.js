@@ -1,4 +1,4 @@
-// Tests which renderer the map of Stop detail uses.
+/** Tests which renderer the map of Stop detail uses. */
 import { screen, within } from "@testing-library/react-native";
 import { View } from "react-native";
 import { setOnline } from "../support/screenActions.js";

@@ -1,4 +1,4 @@
-// Nearby and the directions buttons of Stop detail.
+/** Nearby and the directions buttons of Stop detail. */
 import { screen } from "@testing-library/react-native";
 import { buildSearchRoute, KOPE_SHOP, SEARCH_PATH, servePlaces } from "../support/placesServer.js";
 import { advanceClock, pressButton, pressControl } from "../support/screenActions.js";

@@ -1,4 +1,4 @@
-// Tests Nearest in the Stops tab.
+/** Tests Nearest in the Stops tab. */
 import { act, screen } from "@testing-library/react-native";
 import { createFakeLocalization } from "../../dev/fakes/localization.js";
 import { MS_PER_MINUTE } from "../../src/utils/calendarDays.js";

@@ -1,4 +1,4 @@
-// Tests the Map tab's network map. At first, the bus stops are at (200, 376) and (200, 24).
+/** Tests the Map tab's network map. At first, the bus stops are at (200, 376) and (200, 24). */
 import { screen, waitFor } from "@testing-library/react-native";
 import { fireGesture } from "../support/gestures.js";
 import { getLayerFrame, renderMapTab } from "../support/mapScreen.js";

@@ -1,4 +1,4 @@
-// Tests the fields of the Route tab and the ways to fill them in. The time is Monday at 07:00.
+/** Tests the fields of the Route tab and the ways to fill them in. The time is Monday at 07:00. */
 import { screen, waitFor } from "@testing-library/react-native";
 import { buildPosition, buildStopEndpoint, buildStops, buildTrip } from "../support/plannerFixtures.js";
 import { chooseEndpoint, findItineraryLabels, renderSearch } from "../support/plannerScreen.js";

@@ -1,4 +1,4 @@
-// Tests the results of the Route tab. The time is Monday at 07:00 unless a test sets it.
+/** Tests the results of the Route tab. The time is Monday at 07:00 unless a test sets it. */
 import { screen, waitFor } from "@testing-library/react-native";
 import { parseLocalTime } from "../support/feedBuilder.js";
 import { buildPosition, buildStops, buildTrip } from "../support/plannerFixtures.js";

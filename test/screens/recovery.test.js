@@ -1,4 +1,4 @@
-// Tests what a rider sees and can do when stored data is unreadable or cannot be saved.
+/** Tests what a rider sees and can do when stored data is unreadable or cannot be saved. */
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { STORE_DEFINITIONS } from "../../src/store/createStores.js";
@@ -126,10 +126,10 @@ test.each([
     "corrupt",
     async (fileSystem, path) => fileSystem.writeFile(path, (await fileSystem.readFile(path)).fill(7, -99)),
   ],
-])("a schedule that is %s leads to a download that keeps the favorites", async (_fault, damageFile) => {
+])("a schedule that is %s leads to a download that keeps the favorites", async (_fault, injectFault) => {
   const { adapters, restartApp } = await renderWithFavorite();
   const [path] = await listFilePaths(adapters.fileSystem);
-  await damageFile(adapters.fileSystem, path);
+  await injectFault(adapters.fileSystem, path);
   await restartApp({ url: "/favorites" });
 
   await pressButton("Download again");

@@ -1,4 +1,4 @@
-// Tests what a clock tick and a keystroke render, with a React Profiler around each control. It is Monday at 07:00.
+/** Tests what a clock tick and a keystroke render, with a React Profiler around each control. It is Monday at 07:00. */
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp.js";
 import { advanceClock, pressButton, typeSearchText } from "../support/screenActions.js";

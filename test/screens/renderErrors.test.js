@@ -1,4 +1,4 @@
-// Causes render errors through the adapters.
+/** Causes render errors through the adapters. */
 import { screen } from "@testing-library/react-native";
 import * as SplashScreen from "expo-splash-screen";
 import { createFakeConnectivity } from "../../dev/fakes/connectivity.js";

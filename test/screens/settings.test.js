@@ -1,4 +1,4 @@
-// Tests Settings and About.
+/** Tests Settings and About. */
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp.js";
 import { pressButton, pressControl } from "../support/screenActions.js";

@@ -1,4 +1,4 @@
-// Tests the departures, service spans and line filter of Stop detail. The clock starts on Monday at 07:00.
+/** Tests the departures, service spans and line filter of Stop detail. The clock starts on Monday at 07:00. */
 import { screen, within } from "@testing-library/react-native";
 import { COLORS } from "../../src/theme/colors.js";
 import { parseLocalTime } from "../support/feedBuilder.js";

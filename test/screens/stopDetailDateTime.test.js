@@ -1,4 +1,4 @@
-// Tests the date-time field of Stop detail. At 20:00 on Monday in Honolulu, the device's date is already Tuesday.
+/** Tests the date-time field of Stop detail. At 20:00 on Monday in Honolulu, the device's date is already Tuesday. */
 import { screen } from "@testing-library/react-native";
 import { cancelPicker, confirmPicker, queryPicker } from "../support/fakeViews.js";
 import { parseLocalTime } from "../support/feedBuilder.js";

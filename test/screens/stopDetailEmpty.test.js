@@ -1,4 +1,4 @@
-// Tests the reasons that Stop detail gives for an empty list. The clock starts on Monday, 2027-01-11.
+/** Tests the reasons that Stop detail gives for an empty list. The clock starts on Monday, 2027-01-11. */
 import { screen } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp.js";
 import { pressButton } from "../support/screenActions.js";

@@ -1,4 +1,4 @@
-// Tests the stop list against layout events that arrive after its rows have changed.
+/** Tests the stop list against layout events that arrive after its rows have changed. */
 import { screen } from "@testing-library/react-native";
 import { buildTrip } from "../support/plannerFixtures.js";
 import { renderApp } from "../support/renderApp.js";

@@ -1,4 +1,4 @@
-// Tests the Stops tab: the list, the search, recent stops and the mode switch.
+/** Tests the Stops tab: the list, the search, recent stops and the mode switch. */
 import { screen, waitFor } from "@testing-library/react-native";
 import { renderApp } from "../support/renderApp.js";
 import { getListLabels, pressButton, pressControl, typeSearchText } from "../support/screenActions.js";

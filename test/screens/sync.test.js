@@ -1,4 +1,4 @@
-// Tests Sync Database, the badge, the warnings about a schedule's dates and the recovery of a lost schedule.
+/** Tests Sync Database, the badge, the warnings about a schedule's dates and the recovery of a lost schedule. */
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { QueryCache } from "@tanstack/react-query";
 import { router } from "expo-router";

@@ -1,4 +1,4 @@
-// Tests the download, viewer and manager of system maps. The first page is twice as wide as it is high.
+/** Tests the download, viewer and manager of system maps. The first page is twice as wide as it is high. */
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { existsSync } from "node:fs";
 import { fileURLToPath } from "node:url";

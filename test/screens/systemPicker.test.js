@@ -1,4 +1,4 @@
-// Tests the system picker: its list, the progress of an install, and every way in which an install ends.
+/** Tests the system picker: its list, the progress of an install, and every way in which an install ends. */
 import { screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { buildFeedFiles, buildFeedZip, zipFeedFiles } from "../support/feedBuilder.js";

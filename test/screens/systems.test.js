@@ -1,4 +1,4 @@
-// Tests switching, adding and removing systems.
+/** Tests switching, adding and removing systems. */
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { router } from "expo-router";
 import { buildFeedZip } from "../support/feedBuilder.js";

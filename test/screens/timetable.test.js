@@ -1,4 +1,4 @@
-// Tests a stop's timetable. 2027-01-08 is a Friday.
+/** Tests a stop's timetable. 2027-01-08 is a Friday. */
 import { screen } from "@testing-library/react-native";
 import { parseLocalTime } from "../support/feedBuilder.js";
 import { renderApp } from "../support/renderApp.js";

@@ -1,4 +1,4 @@
-// Tests Trip detail, opened from the departures of stop A.
+/** Tests Trip detail, opened from the departures of stop A. */
 import { screen } from "@testing-library/react-native";
 import "../support/bottomSheetMock.js";
 import { parseLocalTime } from "../support/feedBuilder.js";

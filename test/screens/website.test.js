@@ -1,4 +1,4 @@
-// The official website and Fares. The web view is a fake, so no URL here is requested.
+/** The official website and Fares. The web view is a fake, so no URL here is requested. */
 import { act, fireEvent, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import { findWebView } from "../support/fakeViews.js";

@@ -3,8 +3,7 @@ import { getPlannerPath } from "../../../src/utils/plannerPaths.js";
 import { getLinePath, getStopPath } from "../../../src/utils/routerPaths.js";
 
 export async function runScenario(driver) {
-  const { page, feed, findText, saveScreenshot } = driver;
-  const findButton = (name) => page.getByRole("button", { name }).first();
+  const { page, feed, findButton, findText, saveScreenshot } = driver;
   const [from, to] = [feed.stopIds.downtown, feed.stopIds.waikiki].map((stopId) => ({
     type: "stop",
     stopId,

@@ -3,13 +3,7 @@ import { getPlannerPath } from "../../../src/utils/plannerPaths.js";
 import { getStopPath } from "../../../src/utils/routerPaths.js";
 
 export async function runScenario(driver) {
-  const { page, feed, findText, saveScreenshot } = driver;
-
-  async function openScreen(buttonName, expectedText, screenshotName) {
-    await page.getByRole("button", { name: buttonName }).first().click();
-    await findText(expectedText).waitFor();
-    await saveScreenshot(screenshotName);
-  }
+  const { page, feed, findText, saveScreenshot, captureScreen } = driver;
 
   await driver.setTime("10:20");
   await driver.openRoute("/settings");
@@ -19,25 +13,25 @@ export async function runScenario(driver) {
 
   await driver.openTab("more");
   await saveScreenshot("more");
-  await openScreen("交通機関の切り替え", "使用中", "systems");
+  await captureScreen("交通機関の切り替え", "使用中", "systems");
 
   await driver.openTab("stops");
   await driver.setPosition(feed.positions.waikiki);
-  await openScreen(/^最寄り$/, "徒歩で行く", "nearest");
+  await captureScreen(/^最寄り$/, "徒歩で行く", "nearest");
   await driver.openRoute(getStopPath({ stopId: feed.stopIds.downtown }));
-  await openScreen("お気に入りに追加", "全路線", "stop");
-  await openScreen(/^時刻表$/, /^次の便$/, "timetable");
+  await captureScreen("お気に入りに追加", "全路線", "stop");
+  await captureScreen(/^時刻表$/, /^次の便$/, "timetable");
 
   await driver.openTab("lines");
-  await openScreen(/^2系統、/, "始発", "line");
+  await captureScreen(/^2系統、/, "始発", "line");
 
   await driver.openTab("route");
   await driver.openRoute(getPlannerPath({ from: { type: "landmark", landmarkId: "waikiki" } }));
-  await openScreen(/^到着、/, /^スポット$/, "endpoint");
-  await openScreen(/^パールハーバー、/, /乗換(なし|\d回)/, "results");
-  await openScreen(/発、.*着、/, "降車アラームをセット", "itinerary");
+  await captureScreen(/^到着、/, /^スポット$/, "endpoint");
+  await captureScreen(/^パールハーバー、/, /乗換(なし|\d回)/, "results");
+  await captureScreen(/発、.*着、/, "降車アラームをセット", "itinerary");
   await page.getByRole("button", { name: "お気に入りに追加" }).click();
-  await openScreen("降車アラームをセット", /^アラーム時刻/, "alarm");
+  await captureScreen("降車アラームをセット", /^アラーム時刻/, "alarm");
 
   for (const tabName of ["favorites", "map"]) {
     await driver.openTab(tabName);

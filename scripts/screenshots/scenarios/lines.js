@@ -4,14 +4,8 @@ import { getStopPath } from "../../../src/utils/routerPaths.js";
 const SATURDAY = 6;
 
 export async function runScenario(driver) {
-  const { page, feed, findText, saveScreenshot } = driver;
+  const { page, feed, findText, saveScreenshot, captureScreen } = driver;
   const saturdayDate = (await driver.getNow()).plus({ days: 2 }).set({ weekday: SATURDAY }).toISODate();
-
-  async function openScreen(buttonName, expectedText, screenshotName) {
-    await page.getByRole("button", { name: buttonName }).first().click();
-    await findText(expectedText).waitFor();
-    await saveScreenshot(screenshotName);
-  }
 
   await driver.goOffline();
   await driver.setTime(`${saturdayDate}T00:30`);
@@ -20,11 +14,11 @@ export async function runScenario(driver) {
   await page.getByRole("searchbox", { name: /^Line/ }).fill("makaha");
   await saveScreenshot("search");
 
-  await openScreen(/^Line 40,/, "Friday night", "detail");
-  await openScreen(/^Last trip/, "Set arrival alarm", "last-trip");
+  await captureScreen(/^Line 40,/, "Friday night", "detail");
+  await captureScreen(/^Last trip/, "Set arrival alarm", "last-trip");
   await driver.goBack();
-  await openScreen("Timetable", "Line 40 timetable", "timetable");
-  await openScreen(/^Change stop/, "Choose a stop", "timetable-stops");
+  await captureScreen("Timetable", "Line 40 timetable", "timetable");
+  await captureScreen(/^Change stop/, "Choose a stop", "timetable-stops");
   await page.getByRole("button", { name: "Cancel" }).click();
   await driver.goBack();
   await findText("Last trip").waitFor();
@@ -34,6 +28,6 @@ export async function runScenario(driver) {
   await driver.setTime(`${saturdayDate}T16:20`);
   await driver.openRoute(getStopPath({ stopId: feed.stopIds.downtown }));
   await findText("All lines").waitFor();
-  await openScreen("Timetable", /^Next$/, "stop-timetable");
-  await openScreen(/next departure/, "Your stop", "trip");
+  await captureScreen("Timetable", /^Next$/, "stop-timetable");
+  await captureScreen(/next departure/, "Your stop", "trip");
 }

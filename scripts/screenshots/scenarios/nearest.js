@@ -3,20 +3,14 @@
 const HILO_POSITION = { lat: 19.7241, lon: -155.0868 };
 
 export async function runScenario(driver) {
-  const { page, feed, findText, saveScreenshot } = driver;
-
-  async function showNearest(expectedText, screenshotName) {
-    await page.getByRole("button", { name: "Nearest", exact: true }).click();
-    await findText(expectedText).waitFor();
-    await saveScreenshot(screenshotName);
-  }
+  const { feed, findText, saveScreenshot, captureScreen } = driver;
 
   await driver.goOffline();
-  await showNearest("Open Settings", "denied");
+  await captureScreen(/^Nearest$/, "Open Settings", "denied");
   await driver.setPosition(feed.positions.downtown);
-  await showNearest("Walk here", "bus");
+  await captureScreen(/^Nearest$/, "Walk here", "bus");
   await findText(/^Rail$/).click();
   await saveScreenshot("rail");
   await driver.setPosition(HILO_POSITION);
-  await showNearest("You're far from", "far");
+  await captureScreen(/^Nearest$/, "You're far from", "far");
 }

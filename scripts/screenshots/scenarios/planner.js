@@ -2,8 +2,7 @@
 import { getPlannerPath } from "../../../src/utils/plannerPaths.js";
 
 export async function runScenario(driver) {
-  const { page, feed, findText, saveScreenshot } = driver;
-  const findButton = (name) => page.getByRole("button", { name }).first();
+  const { page, feed, findButton, findText, saveScreenshot } = driver;
   const firstResult = findButton(/^Leave .* arrive/);
 
   async function chooseLandmark(searchText, name) {

@@ -1,8 +1,8 @@
 /** Unreadable stores, an unknown link and a render error. */
 export const startsAtFirstRun = true;
 
-/** Runs in the page before the app, and damages the storage as soon as the preview exposes it. */
-function damageStores(storeNames) {
+/** Runs in the page before the app, and corrupts the storage as soon as the preview exposes it. */
+function corruptStores(storeNames) {
   let preview;
   Object.defineProperty(globalThis, "preview", {
     get: () => preview,
@@ -15,7 +15,7 @@ function damageStores(storeNames) {
 
 export async function runScenario(driver) {
   const { page, findText, saveScreenshot } = driver;
-  await page.addInitScript(damageStores, ["systems", "favorites", "alarm", "recentStops"]);
+  await page.addInitScript(corruptStores, ["systems", "favorites", "alarm", "recentStops"]);
   await page.getByRole("heading").first().waitFor();
   await page.goto(new URL(page.url()).origin);
 

@@ -4,10 +4,10 @@ import { useAdapters } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { COLORS } from "../../theme/colors.js";
 import { AppText } from "../AppText.js";
-import { Button } from "../Button.js";
 import { RowCard } from "../Card.js";
 import { ListRow } from "../ListRow.js";
 import { Note } from "../Note.js";
+import { OpenSettingsButton } from "../OpenSettingsButton.js";
 
 /** The exact-alarm link is always offered, because the app cannot tell whether the permission is granted. */
 export function AlarmHints() {
@@ -35,19 +35,13 @@ export function AlarmHints() {
 
 export function AlarmErrorNote({ error }) {
   const { t } = useLocale();
-  const { linking } = useAdapters();
   // FireTimeSummary shows this state, and clears it when the lead time changes.
   if (error.code === "ALARM_TOO_LATE") return null;
   if (error.code === "STORE_UNREADABLE") return <Note tone="error" message={t("errors.STORE_UNREADABLE")} />;
   if (error.code !== "NOTIFICATIONS_DENIED") return <Note tone="error" message={t("alarm.setFailed")} />;
   return (
     <Note tone="error" icon="notifications-off-outline" message={t("alarm.denied")}>
-      <Button
-        variant="outlined"
-        role="link"
-        label={t("common.openSettings")}
-        onPress={() => linking.openSettings()}
-      />
+      <OpenSettingsButton />
     </Note>
   );
 }

@@ -32,7 +32,7 @@ function SheetHandle() {
 }
 
 /** `targets` are the stops to choose from, as `{ arrivalAt, stopName, summary }` in display text. */
-export function AlarmSheet({ targets, initialIndex = 0, onClose }) {
+export function AlarmSheet({ targets, initialIndex, onClose }) {
   const { platform } = useAdapters().application;
   const insets = useSafeAreaInsets();
   const sheetRef = useRef(null);

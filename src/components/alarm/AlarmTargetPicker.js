@@ -9,29 +9,24 @@ import { Button } from "../Button.js";
 import { RowCard } from "../Card.js";
 import { Icon } from "../Icon.js";
 import { ListRow } from "../ListRow.js";
+import { RadioRow } from "../RadioRow.js";
 import { TimeText } from "../TimeText.js";
 
 /** A longer list would push Set off the screen, so it shows only the selected stop until it is expanded. */
 const MAX_LISTED_TARGET_COUNT = 4;
 
-function TargetRow({ target: { arrivalAt, stopName, summary }, previousTarget, icon, ...rowProps }) {
-  const { t } = useLocale();
-  const time = formatTime(t, useSchedule().feed.timezone, arrivalAt);
-  return (
-    <ListRow
-      accessible
-      aria-label={t("alarm.targetLabel", { stopName, summary, time })}
-      leading={<Icon name={icon} size={22} color={COLORS.primary} />}
-      title={stopName}
-      subtitle={summary === previousTarget?.summary ? null : summary}
-      accessory={<TimeText at={arrivalAt} variant="label" />}
-      {...rowProps}
-    />
-  );
+function getRowProps(t, timezone, { arrivalAt, stopName, summary }, previousTarget) {
+  return {
+    "aria-label": t("alarm.targetLabel", { stopName, summary, time: formatTime(t, timezone, arrivalAt) }),
+    title: stopName,
+    subtitle: summary === previousTarget?.summary ? null : summary,
+    accessory: <TimeText at={arrivalAt} variant="label" />,
+  };
 }
 
 export function AlarmTargetPicker({ targets, selectedIndex, onChange }) {
   const { t } = useLocale();
+  const { timezone } = useSchedule().feed;
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsed = targets.length > MAX_LISTED_TARGET_COUNT && !isExpanded;
 
@@ -44,7 +39,11 @@ export function AlarmTargetPicker({ targets, selectedIndex, onChange }) {
     return (
       <>
         <RowCard>
-          <TargetRow target={targets[selectedIndex]} icon="location" />
+          <ListRow
+            accessible
+            leading={<Icon name="location" color={COLORS.primary} />}
+            {...getRowProps(t, timezone, targets[selectedIndex])}
+          />
         </RowCard>
         {isCollapsed && <Button label={t("alarm.changeStop")} onPress={() => setIsExpanded(true)} />}
       </>
@@ -54,13 +53,10 @@ export function AlarmTargetPicker({ targets, selectedIndex, onChange }) {
     <View role="radiogroup">
       <RowCard>
         {targets.map((target, index) => (
-          <TargetRow
+          <RadioRow
             key={index}
-            role="radio"
-            aria-checked={index === selectedIndex}
-            target={target}
-            previousTarget={targets[index - 1]}
-            icon={index === selectedIndex ? "radio-button-on" : "radio-button-off"}
+            isSelected={index === selectedIndex}
+            {...getRowProps(t, timezone, target, targets[index - 1])}
             onPress={() => selectTarget(index)}
           />
         ))}

@@ -12,11 +12,11 @@ import { COLORS, TONES } from "../../theme/colors.js";
 import { RADIUS, SPACING } from "../../theme/layout.js";
 import { formatName } from "../../utils/displayNames.js";
 import { getLocalDay } from "../../utils/timeZones.js";
+import { ApproximateNote } from "../ApproximateNote.js";
 import { RowCard } from "../Card.js";
 import { Icon } from "../Icon.js";
 import { IconButton } from "../IconButton.js";
 import { ListRow } from "../ListRow.js";
-import { Note } from "../Note.js";
 import { SectionHeading } from "../SectionHeading.js";
 import { RideStep } from "./RideStep.js";
 
@@ -100,9 +100,7 @@ export function LegList({ itinerary, origin, destination }) {
           );
         })}
       </RowCard>
-      {steps.some((step) => step.stopTimes?.some((stopTime) => stopTime.isApproximate)) && (
-        <Note tone="neutral" message={t("common.approximateNote")} />
-      )}
+      <ApproximateNote times={steps.flatMap((step) => step.stopTimes ?? [])} />
     </>
   );
 }

@@ -38,16 +38,16 @@ function LineContent({ line }) {
   const { headsigns } = directionNames.find(({ id }) => id === direction.id);
 
   function renderRow({ item: row, index }) {
-    const ends = { isFirst: index === 0, isLast: index === rows.length - 1 };
+    const positionFlags = { isFirst: index === 0, isLast: index === rows.length - 1 };
     return (
-      <CardSegment hasDivider={false} {...ends}>
+      <CardSegment hasDivider={false} {...positionFlags}>
         <LineStopRow
           line={line}
           row={row}
           nowAt={nowAt}
           viewedDay={viewedDay}
           chosenAt={chosenAt}
-          {...ends}
+          {...positionFlags}
         />
       </CardSegment>
     );

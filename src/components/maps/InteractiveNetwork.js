@@ -1,7 +1,6 @@
 /** The network map's camera and what a rider does on it: zoom, open a stop and show their position. */
 import { useMutation } from "@tanstack/react-query";
-import { router } from "expo-router";
-import { useCallback, useMemo } from "react";
+import { useMemo } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 import Toast from "react-native-toast-message";
 import { useAppContext } from "../../hooks/useAppContext.js";
@@ -15,10 +14,10 @@ import { getProjection } from "../../maps/projection.js";
 import { getCurrentPosition } from "../../services/location.service.js";
 import { COLORS } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
-import { getStopPath } from "../../utils/routerPaths.js";
 import { Button } from "../Button.js";
 import { IconButton } from "../IconButton.js";
 import { LocationErrorNote } from "../LocationErrorNote.js";
+import { openStop } from "../navigation.js";
 import { Note } from "../Note.js";
 import { CameraLayer } from "./CameraLayer.js";
 import { useLabelTextScale } from "./MapLabel.js";
@@ -76,11 +75,10 @@ export function InteractiveNetwork({ network, mode, viewport }) {
       }),
     [network, camera, viewport, textScale, riderPosition, projectPosition],
   );
-  const openStop = useCallback((stop) => router.push(getStopPath({ stopId: stop.id, mode })), [mode]);
 
   function handleTap(point) {
     const stop = findStopAtPoint(scene, point);
-    if (stop) openStop(stop);
+    if (stop) openStop(stop, mode);
   }
 
   function centerPosition(position) {
@@ -120,7 +118,7 @@ export function InteractiveNetwork({ network, mode, viewport }) {
           size={viewport}
           testID="map-layer"
         >
-          <NetworkScene scene={scene} viewport={viewport} onOpenStop={openStop} />
+          <NetworkScene scene={scene} viewport={viewport} mode={mode} />
         </CameraLayer>
       </MapSurface>
       <LocationStatus location={location} onRetry={requestPosition} />

@@ -5,7 +5,6 @@ import { useAdapters } from "../../hooks/useAppContext.js";
 import { useIsConnected } from "../../hooks/useIsConnected.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useRidePaths } from "../../hooks/useMapGeometry.js";
-import { useMode } from "../../hooks/useMode.js";
 import { useViewport } from "../../hooks/useViewport.js";
 import { COLORS } from "../../theme/colors.js";
 import { RADIUS, SPACING } from "../../theme/layout.js";
@@ -28,7 +27,6 @@ export const MiniMap = memo(function MiniMap({ mode, pins = [], rides = [], walk
   const { t } = useLocale();
   const { StreetMap } = useAdapters().views;
   const isConnected = useIsConnected();
-  const currentMode = useMode();
   const [viewport, handleLayout] = useViewport({
     width: useWindowDimensions().width - 2 * (SPACING.lg + BORDER_WIDTH),
     height: height - 2 * BORDER_WIDTH,
@@ -46,7 +44,7 @@ export const MiniMap = memo(function MiniMap({ mode, pins = [], rides = [], walk
         {StreetMap && isConnected ? (
           <StreetMiniMap content={content} viewport={viewport} />
         ) : (
-          <DrawnMiniMap mode={mode ?? currentMode} content={content} viewport={viewport} />
+          <DrawnMiniMap mode={mode} content={content} viewport={viewport} />
         )}
       </View>
     </View>

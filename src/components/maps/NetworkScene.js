@@ -3,13 +3,14 @@ import { memo } from "react";
 import { RIDER_RADIUS } from "../../maps/networkScene.js";
 import { COLORS } from "../../theme/colors.js";
 import { getPathColor, MAP_COLORS } from "../../theme/mapColors.js";
+import { openStop } from "../navigation.js";
 import { MapCanvas, MapMarkers, MapPath } from "./MapCanvas.js";
 import { MapLabel } from "./MapLabel.js";
 
 const ACTIVATE_ACTIONS = [{ name: "activate" }];
 
-/** Screen readers activate a stop's label, which calls `onOpenStop`. Touches go to the map's tap gesture. */
-export const NetworkScene = memo(function NetworkScene({ scene, viewport, onOpenStop }) {
+/** Screen readers activate a stop's label, which opens the stop. Touches go to the map's tap gesture. */
+export const NetworkScene = memo(function NetworkScene({ scene, viewport, mode }) {
   const riderPoints = scene.riderPoint ? [scene.riderPoint] : [];
   return (
     <>
@@ -49,7 +50,7 @@ export const NetworkScene = memo(function NetworkScene({ scene, viewport, onOpen
             role="button"
             aria-label={label.text}
             accessibilityActions={ACTIVATE_ACTIONS}
-            onAccessibilityAction={() => onOpenStop(label.stop)}
+            onAccessibilityAction={() => openStop(label.stop, mode)}
           />
         ) : (
           <MapLabel key={index} label={label} aria-hidden />

@@ -1,5 +1,4 @@
 /** One of the nearest stops: its name, the way there and its next departures. */
-import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
 import { useDirections } from "../../hooks/useDirections.js";
 import { useTextColumnStyle } from "../../hooks/useFontScale.js";
@@ -9,11 +8,11 @@ import { formatDistance, formatList } from "../../i18n/valueFormats.js";
 import { COLORS } from "../../theme/colors.js";
 import { SPACING } from "../../theme/layout.js";
 import { formatName } from "../../utils/displayNames.js";
-import { getStopPath } from "../../utils/routerPaths.js";
 import { AppText } from "../AppText.js";
 import { RowCard } from "../Card.js";
 import { DepartureRow } from "../DepartureRow.js";
 import { Icon } from "../Icon.js";
+import { openStop } from "../navigation.js";
 import { StopRow } from "../StopRow.js";
 import { Touchable } from "../Touchable.js";
 import { WrapRow } from "../WrapRow.js";
@@ -23,26 +22,22 @@ const TRAVEL_ACTIONS = [
   { travelMode: "driving", icon: "car", labelKey: "common.driveHere" },
 ];
 
-function openStop(stop, mode) {
-  router.push(getStopPath({ stopId: stop.id, mode }));
-}
-
 function DirectionsRow({ row: { stop, distanceM, compassPoint, walkDurationSec } }) {
   const { t, isMetric } = useLocale();
   const openDirections = useDirections();
   const columnStyle = useTextColumnStyle(110);
-  const distance = t(`nearest.distance.${compassPoint}`, {
+  const distanceText = t(`nearest.distance.${compassPoint}`, {
     distance: formatDistance(t, distanceM, isMetric),
   });
-  const walk =
+  const walkText =
     walkDurationSec !== null && t("nearest.walk", { duration: formatDuration(t, walkDurationSec) });
   return (
     <WrapRow gap={SPACING.md} style={styles.directions}>
-      <View accessible aria-label={formatList(t, [distance, walk])} style={columnStyle}>
-        <AppText variant="label">{distance}</AppText>
-        {walk && (
+      <View accessible aria-label={formatList(t, [distanceText, walkText])} style={columnStyle}>
+        <AppText variant="label">{distanceText}</AppText>
+        {walkText && (
           <AppText variant="caption" color={COLORS.textSecondary}>
-            {walk}
+            {walkText}
           </AppText>
         )}
       </View>

@@ -41,9 +41,9 @@ export function PlanResults({ form, request }) {
   const openSchedule = useOpenSchedule();
   const openItinerary = useOpenItinerary();
   const nowAt = useNow();
-  const { result, error, retry } = usePlan(request);
+  const { result, error, retrySearch } = usePlan(request);
   useRecordRecentSearch(form);
-  if (error) return <ErrorState title={t("planner.searchFailed")} error={error} onRetry={retry} />;
+  if (error) return <ErrorState title={t("planner.searchFailed")} error={error} onRetry={retrySearch} />;
   if (!result) return <Skeleton rowCount={3} />;
 
   const { schedule } = openSchedule;
@@ -71,14 +71,14 @@ export function PlanResults({ form, request }) {
   // Rows keep the previous minute until its results are replaced, so that none flashes "Already left".
   const isRefreshing = form.time.chosenAt === null && nowAt - result.request.at === MS_PER_MINUTE;
   const sectionProps = { nowAt: isRefreshing ? result.request.at : nowAt, onSelect: openResult };
-  const hasBetterBelow = !walkItinerary && moreItineraries.length > 0;
+  const hasBetterAlternative = !walkItinerary && moreItineraries.length > 0;
   const fallbackKey = request.timing === "arriveBy" ? "planner.earlierTrip" : "planner.laterTrip";
   return (
     <>
       {fallbackItinerary && <Note icon="time-outline" message={t(fallbackKey)} />}
       <ItinerarySection
         title={t("common.scheduled")}
-        pill={hasBetterBelow && <Pill tone="success" label={t("planner.betterBelow")} />}
+        pill={hasBetterAlternative && <Pill tone="success" label={t("planner.betterBelow")} />}
         itineraries={listedItineraries}
         {...sectionProps}
       />

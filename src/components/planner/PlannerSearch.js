@@ -37,11 +37,11 @@ function RequestResults({ form, request }) {
 /** `form` is the result of `usePlannerForm`, with both endpoints set. */
 export function PlannerSearch({ form }) {
   const needsPosition = [form.from, form.to].some(({ type }) => type === "currentLocation");
-  const { position, error, retry } = usePlannerPosition(needsPosition);
+  const { position, error, retryFix } = usePlannerPosition(needsPosition);
   const request = usePlannerRequest(form, position);
   return (
     <>
-      {error && <LocationErrorNote error={error} onRetry={retry} />}
+      {error && <LocationErrorNote error={error} onRetry={retryFix} />}
       {request && <RequestResults form={form} request={request} />}
       {!request && !error && <Skeleton rowCount={3} />}
     </>

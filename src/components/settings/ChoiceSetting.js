@@ -3,8 +3,8 @@ import { View } from "react-native";
 import { COLORS } from "../../theme/colors.js";
 import { AppText } from "../AppText.js";
 import { RowCard } from "../Card.js";
+import { RadioRow } from "../RadioRow.js";
 import { SectionHeading } from "../SectionHeading.js";
-import { ChoiceRow } from "./ChoiceRow.js";
 
 /** `options` is an array of `{ value, title, subtitle }`. */
 export function ChoiceSetting({ title, hint, options, selectedValue, onChange }) {
@@ -14,7 +14,7 @@ export function ChoiceSetting({ title, hint, options, selectedValue, onChange })
       <View role="radiogroup" aria-label={title}>
         <RowCard>
           {options.map((option) => (
-            <ChoiceRow
+            <RadioRow
               key={String(option.value)}
               title={option.title}
               subtitle={option.subtitle}

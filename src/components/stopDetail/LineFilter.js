@@ -1,6 +1,6 @@
 /** The lines that serve a stop, each with its first and last time. Selecting one filters the departures. */
 import { memo, useRef } from "react";
-import { ScrollView, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { shallow } from "zustand/shallow";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
@@ -11,6 +11,7 @@ import { formatList } from "../../i18n/valueFormats.js";
 import { COLORS } from "../../theme/colors.js";
 import { RADIUS, SPACING } from "../../theme/layout.js";
 import { AppText } from "../AppText.js";
+import { HorizontalScroll } from "../HorizontalScroll.js";
 import { LineBadge } from "../LineBadge.js";
 import { Touchable } from "../Touchable.js";
 
@@ -32,16 +33,16 @@ function LineOption({ line, span, viewedDay, ...optionProps }) {
   const { t } = useLocale();
   const { timezone } = useSchedule().feed;
   const formatSpanTime = (at) => formatServiceTime(t, timezone, at, span.serviceDay);
-  const night =
+  const serviceDayName =
     span && span.serviceDay < viewedDay && formatServiceDay(t, span.serviceDay, { localDay: viewedDay });
   const textRows = span
     ? [
-        night,
+        serviceDayName,
         t("stopDetail.firstTime", { time: formatSpanTime(span.firstAt) }),
         t("stopDetail.lastTime", { time: formatSpanTime(span.lastAt) }),
       ]
     : [t("stopDetail.noService")];
-  const label = formatList(t, [formatLineTitle(t, line), night, describeSpan(t, timezone, span)]);
+  const label = formatList(t, [formatLineTitle(t, line), serviceDayName, describeSpan(t, timezone, span)]);
   return (
     <FilterOption aria-label={label} {...optionProps}>
       <LineBadge line={line} />
@@ -76,14 +77,7 @@ export const LineFilter = memo(function LineFilter({ lineSpans, lineId, viewedDa
   }
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      role="radiogroup"
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.options}
-    >
+    <HorizontalScroll ref={scrollRef} role="radiogroup">
       <FilterOption
         isSelected={lineId === null}
         aria-label={t("stopDetail.allLines")}
@@ -102,13 +96,11 @@ export const LineFilter = memo(function LineFilter({ lineSpans, lineId, viewedDa
           onPress={() => onChange(line.id === lineId ? null : line.id)}
         />
       ))}
-    </ScrollView>
+    </HorizontalScroll>
   );
 }, arePropsEqual);
 
 const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  options: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   option: {
     flexDirection: "row",
     alignItems: "center",

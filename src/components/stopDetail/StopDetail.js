@@ -35,7 +35,7 @@ function StopContent({ stop, mode, initialLineId, initialAt }) {
         <MiniMap mode={mode} pins={[{ position: stop, kind: "stop", label: name }]} />
         <NearbySection position={stop} />
       </ScreenScroll>
-      <StopActions stop={stop} mode={mode} />
+      <StopActions stop={stop} />
     </Screen>
   );
 }

@@ -1,14 +1,9 @@
 /** The Stops tab's list. A landmark opens the stop that serves it. */
-import { router } from "expo-router";
 import { memo, useMemo } from "react";
 import { useMode } from "../../hooks/useMode.js";
-import { getStopPath } from "../../utils/routerPaths.js";
+import { openStop } from "../navigation.js";
 import { ExpiryNote } from "../sync/ExpiryNote.js";
 import { StopSearchList } from "./StopSearchList.js";
-
-function openStop(stop, mode) {
-  router.push(getStopPath({ stopId: stop.id, mode }));
-}
 
 export const StopList = memo(function StopList({ searchText }) {
   const mode = useMode();

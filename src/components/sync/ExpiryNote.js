@@ -1,16 +1,11 @@
 /** Warns that the schedule ends soon, has ended or has not started. */
-import { router } from "expo-router";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useValidityWarning } from "../../hooks/useValidityWarning.js";
 import { TONES } from "../../theme/colors.js";
 import { Icon } from "../Icon.js";
+import { openMoreTab } from "../navigation.js";
 import { Note } from "../Note.js";
 import { Touchable } from "../Touchable.js";
-
-export function openMoreTab() {
-  if (router.canDismiss()) router.dismissTo("/more");
-  else router.navigate("/more");
-}
 
 export function ExpiryNote({ style }) {
   const { t } = useLocale();

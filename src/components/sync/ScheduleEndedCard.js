@@ -6,7 +6,7 @@ import { formatFullDate } from "../../i18n/timeFormats.js";
 import { Button } from "../Button.js";
 import { Card } from "../Card.js";
 import { EmptyState } from "../EmptyState.js";
-import { openMoreTab } from "./ExpiryNote.js";
+import { openMoreTab } from "../navigation.js";
 
 const KEY_PREFIX = "stopDetail.empty.scheduleEnded";
 

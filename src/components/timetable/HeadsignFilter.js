@@ -1,10 +1,10 @@
 /** One line's headsigns with their marks. Selecting one hides the departures of the others. */
-import { ScrollView, StyleSheet, useWindowDimensions } from "react-native";
+import { useWindowDimensions } from "react-native";
 import { useLocale } from "../../hooks/useLocale.js";
 import { joinDetails } from "../../i18n/valueFormats.js";
-import { SPACING } from "../../theme/layout.js";
 import { formatName } from "../../utils/displayNames.js";
 import { Button } from "../Button.js";
+import { HorizontalScroll } from "../HorizontalScroll.js";
 
 /** The largest share of the screen's width that an option takes, so that the next one is partly visible. */
 const MAX_OPTION_WIDTH_SHARE = 0.6;
@@ -14,12 +14,7 @@ export function HeadsignFilter({ legend, headsign, onChange }) {
   const { t } = useLocale();
   const maxWidth = useWindowDimensions().width * MAX_OPTION_WIDTH_SHARE;
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scroll}
-      contentContainerStyle={styles.options}
-    >
+    <HorizontalScroll>
       {legend.map((entry) => {
         const isSelected = entry.headsign === headsign;
         const name = formatName(entry.headsign);
@@ -37,11 +32,6 @@ export function HeadsignFilter({ legend, headsign, onChange }) {
           />
         );
       })}
-    </ScrollView>
+    </HorizontalScroll>
   );
 }
-
-const styles = StyleSheet.create({
-  scroll: { flexGrow: 0, marginHorizontal: -SPACING.lg },
-  options: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-});

@@ -14,11 +14,11 @@ export function StopChooser({ line, rows, selectedStop, onSelect, onClose }) {
   const { t } = useLocale();
 
   function renderRow({ item: row, index }) {
-    const ends = { isFirst: index === 0, isLast: index === rows.length - 1 };
+    const positionFlags = { isFirst: index === 0, isLast: index === rows.length - 1 };
     const name = formatName(row.stop.name);
     const details = listStopDetails(t, row);
     return (
-      <CardSegment hasDivider={false} {...ends}>
+      <CardSegment hasDivider={false} {...positionFlags}>
         <StopStripRow
           role="radio"
           aria-checked={row.stop === selectedStop}
@@ -32,7 +32,7 @@ export function StopChooser({ line, rows, selectedStop, onSelect, onClose }) {
             onSelect(row.stop);
             onClose();
           }}
-          {...ends}
+          {...positionFlags}
         />
       </CardSegment>
     );

@@ -27,7 +27,7 @@ export function TripStopRow({ stopTime, index, isLast, boardingIndex, viewedDay 
   const { t } = useLocale();
   const { timezone } = useSchedule().feed;
   const { trip, stop, arrivalAt, departureAt, isApproximate, hasPickup } = stopTime;
-  const ends = { isFirst: index === 0, isLast };
+  const positionFlags = { isFirst: index === 0, isLast };
   const isBoarding = index === boardingIndex;
   const isDimmed = index < boardingIndex;
   const at = index > Math.max(boardingIndex, 0) ? arrivalAt : departureAt;
@@ -42,7 +42,7 @@ export function TripStopRow({ stopTime, index, isLast, boardingIndex, viewedDay 
     ...listStopDetails(t, { stop }),
     hasLayover && t("trip.leaves", { time: formatTime(t, timezone, departureAt) }),
   ];
-  const restriction = formatRestriction(t, stopTime, ends);
+  const restriction = formatRestriction(t, stopTime, positionFlags);
   const status = formatList(t, [day !== viewedDay && formatShortWeekday(t, day), countdown]);
   return (
     <StopStripRow
@@ -61,7 +61,7 @@ export function TripStopRow({ stopTime, index, isLast, boardingIndex, viewedDay 
       ])}
       trailing={<StripTime at={at} isApproximate={isApproximate} status={status} isDimmed={isDimmed} />}
       onPress={() => router.push(getStopPath({ stopId: stop.id, mode: trip.line.mode, at: minuteAt }))}
-      {...ends}
+      {...positionFlags}
     >
       {restriction && <Pill tone="warning" label={restriction} />}
     </StopStripRow>
