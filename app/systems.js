@@ -7,9 +7,9 @@ import { SectionHeading } from "../src/components/SectionHeading.js";
 import { StoreRecoveryNote } from "../src/components/shell/StoreRecovery.js";
 import { AddSystemCard } from "../src/components/systems/AddSystemCard.js";
 import { SystemCard } from "../src/components/systems/SystemCard.js";
+import { useOpenStopsAfterInstall } from "../src/hooks/systems/useOpenStopsAfterInstall.js";
+import { useSystemInstall } from "../src/hooks/systems/useSystemInstall.js";
 import { useLocale } from "../src/hooks/useLocale.js";
-import { useOpenStopsAfterInstall } from "../src/hooks/useOpenStopsAfterInstall.js";
-import { useSystemInstall } from "../src/hooks/useSystemInstall.js";
 import { useActiveInstalledSystem, useSystems } from "../src/hooks/useSystems.js";
 import { COLORS } from "../src/theme/colors.js";
 

@@ -1,8 +1,8 @@
 /** A stop in a list, with the code, direction of travel and lines that tell it from others of its name. */
 import { memo } from "react";
 import { StyleSheet } from "react-native";
+import { useStopDescription } from "../hooks/stops/useStopDescription.js";
 import { useLocale } from "../hooks/useLocale.js";
-import { useStopDescription } from "../hooks/useStopDescription.js";
 import { formatList, joinDetails } from "../i18n/valueFormats.js";
 import { COLORS } from "../theme/colors.js";
 import { formatLineName } from "../utils/displayNames.js";

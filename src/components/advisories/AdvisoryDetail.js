@@ -2,8 +2,8 @@
 import { router } from "expo-router";
 import { listAdvisorySubjects } from "../../advisories/advisoryMatching.js";
 import { NOTE_REFRESH_INTERVAL_MS } from "../../config/advisories.js";
-import { useAdvisories } from "../../hooks/useAdvisories.js";
-import { useAdvisoryText } from "../../hooks/useAdvisoryText.js";
+import { useAdvisories } from "../../hooks/advisories/useAdvisories.js";
+import { useAdvisoryText } from "../../hooks/advisories/useAdvisoryText.js";
 import { useIsConnected } from "../../hooks/useIsConnected.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";

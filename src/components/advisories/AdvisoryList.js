@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { LIST_REFRESH_INTERVAL_MS } from "../../config/advisories.js";
-import { useAdvisories } from "../../hooks/useAdvisories.js";
+import { useAdvisories } from "../../hooks/advisories/useAdvisories.js";
 import { useIsConnected } from "../../hooks/useIsConnected.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";

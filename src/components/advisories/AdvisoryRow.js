@@ -1,7 +1,7 @@
 /** An advisory in the list: its title, date, summary and lines. */
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
-import { useAdvisoryText } from "../../hooks/useAdvisoryText.js";
+import { useAdvisoryText } from "../../hooks/advisories/useAdvisoryText.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { formatFetchTime, formatSummary } from "../../i18n/advisoryFormats.js";

@@ -1,6 +1,6 @@
 /** The active alarm of any system, with Cancel. From the alarm time until the arrival it says to get ready. */
 import { StyleSheet } from "react-native";
-import { useActiveAlarm, useCancelAlarm } from "../../hooks/useAlarm.js";
+import { useActiveAlarm, useCancelAlarm } from "../../hooks/alarm/useAlarm.js";
 import { useHasElapsed } from "../../hooks/useHasElapsed.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";

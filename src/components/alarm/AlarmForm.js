@@ -2,7 +2,7 @@
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { DEFAULT_LEAD_MIN } from "../../config/alarm.js";
-import { useActiveAlarm, useSetAlarm } from "../../hooks/useAlarm.js";
+import { useActiveAlarm, useSetAlarm } from "../../hooks/alarm/useAlarm.js";
 import { useAppContext } from "../../hooks/useAppContext.js";
 import { useHasElapsed } from "../../hooks/useHasElapsed.js";
 import { useLocale } from "../../hooks/useLocale.js";

@@ -1,5 +1,5 @@
 /** What can keep an alarm from waking the rider, and why one was not set. */
-import { useExactAlarmLink } from "../../hooks/useAlarm.js";
+import { useExactAlarmLink } from "../../hooks/alarm/useAlarm.js";
 import { useAdapters } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { COLORS } from "../../theme/colors.js";

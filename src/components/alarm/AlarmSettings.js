@@ -1,6 +1,6 @@
 /** The alarm section of Settings: the test alarm and, on Android, the link to the exact-alarm page. */
 import { useState } from "react";
-import { useTestAlarm } from "../../hooks/useAlarm.js";
+import { useTestAlarm } from "../../hooks/alarm/useAlarm.js";
 import { useAppContext } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { needsExactAlarmSetup } from "../../services/alarmPermissions.service.js";

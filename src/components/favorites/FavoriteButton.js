@@ -1,5 +1,5 @@
 /** The star that saves a stop, a line or a route. */
-import { useFavoriteToggle } from "../../hooks/useFavoriteToggle.js";
+import { useFavoriteToggle } from "../../hooks/favorites/useFavoriteToggle.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { COLORS } from "../../theme/colors.js";
 import { IconButton } from "../IconButton.js";

@@ -1,7 +1,7 @@
 /** The list of favorites with their next departures. */
 import { memo } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { useFavoriteRows } from "../../hooks/useFavoriteRows.js";
+import { useFavoriteRows } from "../../hooks/favorites/useFavoriteRows.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
 import { SPACING } from "../../theme/layout.js";

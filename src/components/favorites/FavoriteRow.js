@@ -2,7 +2,7 @@
 import { router } from "expo-router";
 import { StyleSheet } from "react-native";
 import Toast from "react-native-toast-message";
-import { useFavoriteDescription } from "../../hooks/useFavoriteDescription.js";
+import { useFavoriteDescription } from "../../hooks/favorites/useFavoriteDescription.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useClockValue } from "../../hooks/useNow.js";
 import { useSchedule } from "../../hooks/useSchedule.js";

@@ -1,7 +1,7 @@
 /** The Favorites tab. */
 import { router } from "expo-router";
 import { useState } from "react";
-import { useFavorites } from "../../hooks/useFavorites.js";
+import { useFavorites } from "../../hooks/favorites/useFavorites.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { ACCENTS } from "../../theme/colors.js";
 import { Button } from "../Button.js";

@@ -1,6 +1,6 @@
 /** Asks for a favorite's label. It is open while mounted. */
 import { useState } from "react";
-import { useFavoriteDescription } from "../../hooks/useFavoriteDescription.js";
+import { useFavoriteDescription } from "../../hooks/favorites/useFavoriteDescription.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { Dialog } from "../Dialog.js";
 import { TextField } from "../TextField.js";

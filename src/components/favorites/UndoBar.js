@@ -1,7 +1,7 @@
 /** Names the latest deleted favorite and offers Undo. It has no timeout, so a screen reader can always reach it. */
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-import { useFavoriteDescription } from "../../hooks/useFavoriteDescription.js";
+import { useFavoriteDescription } from "../../hooks/favorites/useFavoriteDescription.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { COLORS } from "../../theme/colors.js";
 import { RADIUS, SPACING } from "../../theme/layout.js";

@@ -1,5 +1,5 @@
 /** A mini map that needs no tiles: the pins and paths over a faint drawing of the network. */
-import { useBackgroundNetwork } from "../../hooks/useMapGeometry.js";
+import { useBackgroundNetwork } from "../../hooks/maps/useMapGeometry.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { useTranslatedNetwork } from "../../hooks/useTranslatedNetwork.js";
 import { buildMiniMapScene, MINOR_STOP_RADIUS, PIN_RADIUS } from "../../maps/miniMapScene.js";

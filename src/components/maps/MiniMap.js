@@ -1,11 +1,11 @@
 /** The map of a stop, a line or an itinerary. It takes no touches, so the page scrolls over it. */
 import { memo } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { useRidePaths } from "../../hooks/maps/useMapGeometry.js";
+import { useViewport } from "../../hooks/maps/useViewport.js";
 import { useAdapters } from "../../hooks/useAppContext.js";
 import { useIsConnected } from "../../hooks/useIsConnected.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useRidePaths } from "../../hooks/useMapGeometry.js";
-import { useViewport } from "../../hooks/useViewport.js";
 import { COLORS } from "../../theme/colors.js";
 import { RADIUS, SPACING } from "../../theme/layout.js";
 import { MAP_COLORS } from "../../theme/mapColors.js";

@@ -1,10 +1,10 @@
 /** The map of the current mode's network, with its loading, empty and error states. */
 import { StyleSheet, View } from "react-native";
+import { useNetworkQuery } from "../../hooks/maps/useMapGeometry.js";
+import { useViewport } from "../../hooks/maps/useViewport.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useNetworkQuery } from "../../hooks/useMapGeometry.js";
 import { useMode } from "../../hooks/useMode.js";
 import { useTranslatedNetwork } from "../../hooks/useTranslatedNetwork.js";
-import { useViewport } from "../../hooks/useViewport.js";
 import { MAP_COLORS } from "../../theme/mapColors.js";
 import { EmptyState, ErrorState } from "../EmptyState.js";
 import { ScreenScroll } from "../Screen.js";

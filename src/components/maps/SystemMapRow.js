@@ -1,10 +1,10 @@
 /** One system map on the Map tab: its Download button, its progress or failure, or the link to the viewer. */
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
+import { useMapInstall } from "../../hooks/maps/useMapInstall.js";
 import { useStoredState } from "../../hooks/useAppContext.js";
 import { useIsConnected } from "../../hooks/useIsConnected.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useMapInstall } from "../../hooks/useMapInstall.js";
 import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatByteCount, formatError, joinDetails } from "../../i18n/valueFormats.js";
 import { findAssetMap } from "../../store/maps.store.js";

@@ -1,9 +1,9 @@
 /** The viewer of a downloaded system map, one page at a time. */
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useViewport } from "../../hooks/maps/useViewport.js";
 import { useStoredState } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useViewport } from "../../hooks/useViewport.js";
 import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { findMap } from "../../store/maps.store.js";
 import { COLORS } from "../../theme/colors.js";

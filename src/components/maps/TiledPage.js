@@ -1,9 +1,9 @@
 /** One page of a system map. Only the overview and the visible tiles of one finer level are in memory. */
 import { Image, StyleSheet, useWindowDimensions, View } from "react-native";
 import { MAX_MAP_ZOOM } from "../../config/mapLimits.js";
+import { useMapCamera } from "../../hooks/maps/useMapCamera.js";
 import { useAdapters } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useMapCamera } from "../../hooks/useMapCamera.js";
 import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { fitCamera } from "../../maps/camera.js";
 import { createBounds } from "../../maps/geometry.js";

@@ -1,8 +1,8 @@
 /** Restaurants and attractions near a stop. Its state is local, so a reply renders nothing else on the screen. */
+import { useNearbyPlaces } from "../../hooks/stops/useNearbyPlaces.js";
 import { useAdapters } from "../../hooks/useAppContext.js";
 import { useIsConnected } from "../../hooks/useIsConnected.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useNearbyPlaces } from "../../hooks/useNearbyPlaces.js";
 import { COLORS } from "../../theme/colors.js";
 import { AppText } from "../AppText.js";
 import { Button } from "../Button.js";

@@ -1,7 +1,7 @@
 /** The stops of the current mode around a location fix, below the notes that qualify their distances. */
+import { useNearestBoard } from "../../hooks/stops/useNearestBoard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useMode } from "../../hooks/useMode.js";
-import { useNearestBoard } from "../../hooks/useNearestBoard.js";
 import { useCurrentDay, useNow } from "../../hooks/useNow.js";
 import { useActiveSystem } from "../../hooks/useSystems.js";
 import { formatCatalogName } from "../../i18n/catalogFormats.js";

@@ -1,7 +1,7 @@
 /** The From and To fields, and Swap. */
 import { router } from "expo-router";
 import { StyleSheet, View } from "react-native";
-import { useEndpointName } from "../../hooks/useEndpointName.js";
+import { useEndpointName } from "../../hooks/planner/useEndpointName.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { formatList } from "../../i18n/valueFormats.js";
 import { COLORS } from "../../theme/colors.js";

@@ -1,7 +1,7 @@
 /** Says why a search has no itineraries, and offers the next step. */
+import { LEAVE_NOW } from "../../hooks/planner/usePlannerForm.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useCurrentDay } from "../../hooks/useNow.js";
-import { LEAVE_NOW } from "../../hooks/usePlannerForm.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { formatDistance } from "../../i18n/valueFormats.js";
 import { POSITION_WALK_M } from "../../routing/searchPresets.js";

@@ -1,9 +1,9 @@
 /** The itineraries of one request: the main list, "More ways to go", or the day's nearest trip. */
-import { useOpenItinerary } from "../../hooks/useItinerarySnapshot.js";
+import { useOpenItinerary } from "../../hooks/planner/useItinerarySnapshot.js";
+import { usePlan } from "../../hooks/planner/usePlan.js";
+import { useRecordRecentSearch } from "../../hooks/planner/useRecentSearches.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
-import { usePlan } from "../../hooks/usePlan.js";
-import { useRecordRecentSearch } from "../../hooks/useRecentSearches.js";
 import { useOpenSchedule } from "../../hooks/useSchedule.js";
 import { hasApproximateRideTime } from "../../schedule/itineraryDetails.js";
 import { findEmptyPlanReason } from "../../services/plannerProblems.js";

@@ -1,9 +1,9 @@
 /** The Route tab: the fields, the results and the recent searches. */
 import { useEffect, useRef } from "react";
-import { useActiveAlarm } from "../../hooks/useAlarm.js";
+import { useActiveAlarm } from "../../hooks/alarm/useAlarm.js";
+import { usePlannerForm } from "../../hooks/planner/usePlannerForm.js";
 import { useHasElapsed } from "../../hooks/useHasElapsed.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { usePlannerForm } from "../../hooks/usePlannerForm.js";
 import { AlarmBanner } from "../alarm/AlarmBanner.js";
 import { Screen, ScreenScroll } from "../Screen.js";
 import { StoreRecoveryNote } from "../shell/StoreRecovery.js";

@@ -1,8 +1,8 @@
 /** Turns the filled-in fields into a planner request, and shows its results or why it has none. */
 import { useMemo } from "react";
+import { usePlannerPosition } from "../../hooks/planner/usePlannerPosition.js";
 import { useStoredState } from "../../hooks/useAppContext.js";
 import { useNow } from "../../hooks/useNow.js";
-import { usePlannerPosition } from "../../hooks/usePlannerPosition.js";
 import { useOpenSchedule } from "../../hooks/useSchedule.js";
 import { resolveEndpoint } from "../../services/plannerEndpoints.js";
 import { findRequestProblem } from "../../services/plannerProblems.js";

@@ -1,7 +1,7 @@
 /** The recent searches other than the current one or, before the first search, an introduction. */
-import { useEndpointName } from "../../hooks/useEndpointName.js";
+import { useEndpointName } from "../../hooks/planner/useEndpointName.js";
+import { useRecentSearches } from "../../hooks/planner/useRecentSearches.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useRecentSearches } from "../../hooks/useRecentSearches.js";
 import { ACCENTS } from "../../theme/colors.js";
 import { getPlannerPath } from "../../utils/plannerPaths.js";
 import { Button } from "../Button.js";

@@ -1,5 +1,5 @@
 /** The way back to the itinerary that the rider opened last, after it has left and the results have moved on. */
-import { useItinerarySnapshot, useOpenItinerary } from "../../hooks/useItinerarySnapshot.js";
+import { useItinerarySnapshot, useOpenItinerary } from "../../hooks/planner/useItinerarySnapshot.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
 import { formatEndpointName } from "../../i18n/itineraryFormats.js";

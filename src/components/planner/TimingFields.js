@@ -1,8 +1,8 @@
 /** The choice between Depart after and Arrive by, and its date and time. */
+import { LEAVE_NOW } from "../../hooks/planner/usePlannerForm.js";
 import { useAdapters } from "../../hooks/useAppContext.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { getMinuteStart } from "../../hooks/useNow.js";
-import { LEAVE_NOW } from "../../hooks/usePlannerForm.js";
 import { MS_PER_HOUR, MS_PER_MINUTE } from "../../utils/calendarDays.js";
 import { DateTimeField } from "../DateTimeField.js";
 import { SegmentedControl } from "../SegmentedControl.js";

@@ -1,10 +1,10 @@
 /** The Stop detail screen. */
-import { useLineFilter } from "../../hooks/useLineFilter.js";
+import { useLineFilter } from "../../hooks/stops/useLineFilter.js";
+import { useRecordRecentStop } from "../../hooks/stops/useRecentStops.js";
+import { useStop } from "../../hooks/stops/useStop.js";
+import { useStopDescription } from "../../hooks/stops/useStopDescription.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useCurrentDay } from "../../hooks/useNow.js";
-import { useRecordRecentStop } from "../../hooks/useRecentStops.js";
-import { useStop } from "../../hooks/useStop.js";
-import { useStopDescription } from "../../hooks/useStopDescription.js";
 import { joinDetails } from "../../i18n/valueFormats.js";
 import { AdvisoryNotes } from "../advisories/AdvisoryNotes.js";
 import { FavoriteButton } from "../favorites/FavoriteButton.js";

@@ -1,6 +1,6 @@
 /** The schedule part of Stop detail: the time, the line filter, the service span and the departures. */
 import { useState } from "react";
-import { useDepartureBoard } from "../../hooks/useDepartureBoard.js";
+import { useDepartureBoard } from "../../hooks/stops/useDepartureBoard.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useNow } from "../../hooks/useNow.js";
 import { useSchedule } from "../../hooks/useSchedule.js";

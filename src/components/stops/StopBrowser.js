@@ -1,15 +1,15 @@
 /** The Stops tab: a search box and the Nearest button, above the list of stops or the nearest ones. */
 import { memo, useCallback, useDeferredValue, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
+import { useLocationRequest } from "../../hooks/stops/useLocationRequest.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useLocationRequest } from "../../hooks/useLocationRequest.js";
 import { SPACING } from "../../theme/layout.js";
 import { Button } from "../Button.js";
 import { ModeSwitch } from "../ModeSwitch.js";
 import { NearestPanel } from "../nearest/NearestPanel.js";
 import { Screen, ScreenControls } from "../Screen.js";
-import { StoreRecoveryNote } from "../shell/StoreRecovery.js";
 import { SearchField } from "../SearchField.js";
+import { StoreRecoveryNote } from "../shell/StoreRecovery.js";
 import { WrapRow } from "../WrapRow.js";
 import { StopList } from "./StopList.js";
 

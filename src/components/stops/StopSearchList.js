@@ -1,8 +1,8 @@
 /** A list of stops and landmarks: the matches of a search, or the recent stops and then all of them. */
 import { StyleSheet } from "react-native";
+import { useStopListItems } from "../../hooks/stops/useStopListItems.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useCurrentDay } from "../../hooks/useNow.js";
-import { useStopListItems } from "../../hooks/useStopListItems.js";
 import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatList } from "../../i18n/valueFormats.js";
 import { ACCENTS } from "../../theme/colors.js";

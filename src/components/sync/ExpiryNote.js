@@ -1,6 +1,6 @@
 /** Warns that the schedule ends soon, has ended or has not started. */
+import { useValidityWarning } from "../../hooks/sync/useValidityWarning.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useValidityWarning } from "../../hooks/useValidityWarning.js";
 import { TONES } from "../../theme/colors.js";
 import { Icon } from "../Icon.js";
 import { openMoreTab } from "../navigation.js";

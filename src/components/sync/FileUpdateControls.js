@@ -1,6 +1,6 @@
 /** Updates a system that came from a file and therefore has no URL to sync with. */
+import { useSystemInstall } from "../../hooks/systems/useSystemInstall.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useSystemInstall } from "../../hooks/useSystemInstall.js";
 import { Button } from "../Button.js";
 import { ErrorNote, Note } from "../Note.js";
 import { TaskProgress } from "../systems/TaskProgress.js";

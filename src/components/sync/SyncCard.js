@@ -1,8 +1,8 @@
 /** Sync Database. The More tab stays mounted, so a sync continues while the rider uses other screens. */
 import { StyleSheet } from "react-native";
+import { useSync } from "../../hooks/sync/useSync.js";
+import { useValidityWarning } from "../../hooks/sync/useValidityWarning.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useSync } from "../../hooks/useSync.js";
-import { useValidityWarning } from "../../hooks/useValidityWarning.js";
 import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { formatFullDate } from "../../i18n/timeFormats.js";
 import { Card } from "../Card.js";

@@ -3,7 +3,7 @@ import {
   useDailyCheck,
   usePendingActivation,
   useScheduleCacheEviction,
-} from "../../hooks/useScheduleMaintenance.js";
+} from "../../hooks/sync/useScheduleMaintenance.js";
 
 export function SyncWatcher() {
   useDailyCheck();

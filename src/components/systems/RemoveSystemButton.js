@@ -1,7 +1,7 @@
 /** Removes an installed system after a confirmation. */
 import { useState } from "react";
+import { useSystemRemoval } from "../../hooks/systems/useSystemRemoval.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useSystemRemoval } from "../../hooks/useSystemRemoval.js";
 import { formatCatalogName } from "../../i18n/catalogFormats.js";
 import { COLORS } from "../../theme/colors.js";
 import { Dialog } from "../Dialog.js";

@@ -1,6 +1,6 @@
 /** What a schedule screen shows when the schedule file is missing or corrupt: a way to install it again. */
+import { useSystemInstall } from "../../hooks/systems/useSystemInstall.js";
 import { useLocale } from "../../hooks/useLocale.js";
-import { useSystemInstall } from "../../hooks/useSystemInstall.js";
 import { useActiveSystem } from "../../hooks/useSystems.js";
 import { ACCENTS } from "../../theme/colors.js";
 import { Button } from "../Button.js";

@@ -1,9 +1,9 @@
 /** The Timetable screen of a stop, for all of its lines or one. */
 import { useMemo, useState } from "react";
+import { useStop } from "../../hooks/stops/useStop.js";
+import { useStopDescription } from "../../hooks/stops/useStopDescription.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
-import { useStop } from "../../hooks/useStop.js";
-import { useStopDescription } from "../../hooks/useStopDescription.js";
 import { joinDetails } from "../../i18n/valueFormats.js";
 import { listDepartureVisits } from "../../schedule/departures.js";
 import { findLine } from "../../schedule/lookup.js";

@@ -1,9 +1,9 @@
 /** The Trip detail screen: one vehicle's stops and times. */
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
+import { useTripAlarmSheet } from "../../hooks/alarm/useTripAlarmSheet.js";
 import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
-import { useTripAlarmSheet } from "../../hooks/useTripAlarmSheet.js";
 import { formatTripName } from "../../i18n/lineFormats.js";
 import { formatServiceDay, formatShortDate } from "../../i18n/timeFormats.js";
 import { joinDetails } from "../../i18n/valueFormats.js";
