@@ -8,12 +8,25 @@ const LEVEL_TOLERANCES_M = [1.5, 5, 15, 45, 135];
 const MAX_ERROR = 1;
 /** Half of the widest stroke, in viewport points. */
 const CULL_MARGIN = 5;
+// Simplification is faster in short chunks. It keeps their end points, which only the fine levels can afford.
+const SEGMENTS_PER_CHUNK = 32;
+const MAX_CHUNKED_TOLERANCE_M = 5;
+
+function simplifyPoints(points, toleranceM) {
+  if (toleranceM > MAX_CHUNKED_TOLERANCE_M) return simplify(points, toleranceM, true);
+  const simplifiedPoints = [points[0]];
+  for (let firstIndex = 0; firstIndex < points.length - 1; firstIndex += SEGMENTS_PER_CHUNK) {
+    const chunk = points.slice(firstIndex, firstIndex + SEGMENTS_PER_CHUNK + 1);
+    simplifiedPoints.push(...simplify(chunk, toleranceM, true).slice(1));
+  }
+  return simplifiedPoints;
+}
 
 /** Returns `{ bounds, levels }`. A level is `{ points, blocks }` and simplifies the one before it. */
 export function createPolyline(points) {
   let levelPoints = points;
   const levels = LEVEL_TOLERANCES_M.map((toleranceM) => {
-    levelPoints = simplify(levelPoints, toleranceM, true);
+    levelPoints = simplifyPoints(levelPoints, toleranceM);
     return { points: levelPoints, blocks: listSegmentBlocks(levelPoints) };
   });
   return { bounds: getBounds(levels[0].points), levels };
