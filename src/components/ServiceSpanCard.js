@@ -29,7 +29,7 @@ export function SpanTime({ label, at, serviceDay, viewedDay, ...timeProps }) {
   );
 }
 
-/** `span` is `{ serviceDay, firstAt, lastAt }`, or null when nothing runs on `viewedDay`. `scope` says what it covers. */
+/** `span` is a result of `findSpan`, or null when nothing runs on `viewedDay`. `scope` says what it covers. */
 export function ServiceSpanCard({ span, viewedDay, scope }) {
   const { t } = useLocale();
   const { timezone } = useSchedule().feed;
@@ -53,12 +53,14 @@ export function ServiceSpanCard({ span, viewedDay, scope }) {
           <SpanTime
             label={t("common.first")}
             at={span.firstAt}
+            isApproximate={span.isFirstApproximate}
             serviceDay={span.serviceDay}
             viewedDay={viewedDay}
           />
           <SpanTime
             label={t("common.last")}
             at={span.lastAt}
+            isApproximate={span.isLastApproximate}
             serviceDay={span.serviceDay}
             viewedDay={viewedDay}
           />

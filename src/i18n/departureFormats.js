@@ -1,7 +1,7 @@
 /** A departure as riders read and hear it. `t` is the translator of their language. */
 import { getLocalDay } from "../utils/timeZones.js";
 import { describeTime, formatTripName } from "./lineFormats.js";
-import { formatCountdown, formatRelativeDate, formatShortDate, formatTime } from "./timeFormats.js";
+import { formatCountdown, formatRelativeDate, formatShortDate } from "./timeFormats.js";
 import { formatList } from "./valueFormats.js";
 
 /**
@@ -34,7 +34,7 @@ export function describeDeparture(t, timezone, departure, status) {
 export function describeSpan(t, timezone, span) {
   if (!span) return t("stopDetail.noService");
   return t("stopDetail.span", {
-    first: formatTime(t, timezone, span.firstAt),
-    last: formatTime(t, timezone, span.lastAt),
+    first: describeTime(t, timezone, { at: span.firstAt, isApproximate: span.isFirstApproximate }),
+    last: describeTime(t, timezone, { at: span.lastAt, isApproximate: span.isLastApproximate }),
   });
 }

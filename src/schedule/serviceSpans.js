@@ -5,17 +5,28 @@ import { getLocalDay } from "../utils/timeZones.js";
 import { listDepartureVisits } from "./departures.js";
 import { sortLines } from "./listings.js";
 import { findPatternTrips, getServiceDayStart, listServiceDays } from "./serviceDays.js";
-import { getDepartureSec } from "./stopTimes.js";
+import { getDepartureSec, isApproximateTime } from "./stopTimes.js";
 
-/** Returns `{ serviceDay, firstAt, lastAt }` over `visits`, or null when no trip runs on `serviceDay`. */
+/**
+ * Returns `{ serviceDay, firstAt, lastAt, isFirstApproximate, isLastApproximate }` over `visits`, or null when no trip
+ * runs on `serviceDay`.
+ */
 export function findSpan(schedule, visits, serviceDay) {
   let firstSec = Infinity;
   let lastSec = -Infinity;
+  let isFirstApproximate = false;
+  let isLastApproximate = false;
   for (const { pattern, stopPosition } of visits) {
     for (const tripIndex of findPatternTrips(schedule, pattern, serviceDay)) {
       const departureSec = getDepartureSec(schedule, tripIndex, stopPosition);
-      if (departureSec < firstSec) firstSec = departureSec;
-      if (departureSec > lastSec) lastSec = departureSec;
+      if (departureSec < firstSec) {
+        firstSec = departureSec;
+        isFirstApproximate = isApproximateTime(schedule, tripIndex, stopPosition);
+      }
+      if (departureSec > lastSec) {
+        lastSec = departureSec;
+        isLastApproximate = isApproximateTime(schedule, tripIndex, stopPosition);
+      }
     }
   }
   if (firstSec === Infinity) return null;
@@ -24,6 +35,8 @@ export function findSpan(schedule, visits, serviceDay) {
     serviceDay,
     firstAt: dayStartAt + firstSec * MS_PER_SECOND,
     lastAt: dayStartAt + lastSec * MS_PER_SECOND,
+    isFirstApproximate,
+    isLastApproximate,
   };
 }
 

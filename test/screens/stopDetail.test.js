@@ -2,6 +2,7 @@
 import { screen, within } from "@testing-library/react-native";
 import { COLORS } from "../../src/theme/colors.js";
 import { parseLocalTime } from "../support/feedBuilder.js";
+import { buildTrip } from "../support/plannerFixtures.js";
 import { advanceClock, getLabels, pressControl, setForeground } from "../support/screenActions.js";
 import { buildTrips, getDepartureLabels, renderStop } from "../support/stopScreen.js";
 
@@ -103,6 +104,16 @@ describe("the day's first and last departures", () => {
     await renderStop({ feed: frequentFeed });
 
     expect(screen.getByLabelText("Today, All lines, first 5:00 AM, last 10:50 PM")).toBeOnTheScreen();
+  });
+
+  test("are marked when they are estimates", async () => {
+    const trips = [buildTrip("2", "A 05:00, B 05:10"), buildTrip("13", "B 22:00, A, B 22:20")];
+    await renderStop({ feed: { trips } });
+
+    expect(screen.getByLabelText("Today, All lines, first 5:00 AM, last about 10:10 PM")).toHaveTextContent(
+      /Last~10:10/,
+    );
+    expect(screen.getByText("Last ~10:10 PM")).toBeOnTheScreen();
   });
 
   test("are the only rows with a First or Last badge", async () => {

@@ -6,7 +6,7 @@ import { useLocale } from "../../hooks/useLocale.js";
 import { useSchedule } from "../../hooks/useSchedule.js";
 import { describeSpan } from "../../i18n/departureFormats.js";
 import { formatLineTitle } from "../../i18n/lineFormats.js";
-import { formatServiceDay, formatServiceTime } from "../../i18n/timeFormats.js";
+import { formatServiceDay, formatServiceTime, markApproximateTime } from "../../i18n/timeFormats.js";
 import { formatList } from "../../i18n/valueFormats.js";
 import { COLORS } from "../../theme/colors.js";
 import { RADIUS, SPACING } from "../../theme/layout.js";
@@ -32,14 +32,15 @@ function FilterOption({ isSelected, ...touchableProps }) {
 function LineOption({ line, span, viewedDay, ...optionProps }) {
   const { t } = useLocale();
   const { timezone } = useSchedule().feed;
-  const formatSpanTime = (at) => formatServiceTime(t, timezone, at, span.serviceDay);
+  const formatSpanTime = (at, isApproximate) =>
+    markApproximateTime(t, formatServiceTime(t, timezone, at, span.serviceDay), isApproximate);
   const serviceDayName =
     span && span.serviceDay < viewedDay && formatServiceDay(t, span.serviceDay, { localDay: viewedDay });
   const textRows = span
     ? [
         serviceDayName,
-        t("stopDetail.firstTime", { time: formatSpanTime(span.firstAt) }),
-        t("stopDetail.lastTime", { time: formatSpanTime(span.lastAt) }),
+        t("stopDetail.firstTime", { time: formatSpanTime(span.firstAt, span.isFirstApproximate) }),
+        t("stopDetail.lastTime", { time: formatSpanTime(span.lastAt, span.isLastApproximate) }),
       ]
     : [t("stopDetail.noService")];
   const label = formatList(t, [formatLineTitle(t, line), serviceDayName, describeSpan(t, timezone, span)]);
