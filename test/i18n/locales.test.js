@@ -12,7 +12,7 @@ const INTERNAL_ERROR_CODES = [
   // Screens validate ids and endpoints before a query.
   "INVALID_QUERY",
   // Advisories show advisories.sourceErrors.unreadable, and Nearby shows nearby.needsConnection.
-  "UNRECOGNIZED_REPLY",
+  "UNRECOGNIZED_RESPONSE",
 ];
 
 /** Returns `[key, message]` for each leaf of `value`. */
