@@ -5,9 +5,16 @@ import { configure } from "@testing-library/react-native";
 // An upper bound for a loaded machine. A passing query returns as soon as its element appears.
 configure({ asyncUtilTimeout: Number(process.env.QUERY_TIMEOUT_MS ?? 20_000) });
 
-// react-query starts a five-minute cache timer on unmount, which must not keep the process alive.
+// react-query starts a five-minute cache timer on unmount. Until it is cleared, it retains all modules of the test file.
+const queryTimers = [];
+afterAll(() => queryTimers.forEach(clearTimeout));
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setTimeout(callback, delayMs) {
+    // A request can still settle after the last hook, and its timer must not keep the process alive.
+    const timer = setTimeout(callback, delayMs).unref();
+    queryTimers.push(timer);
+    return timer;
+  },
   clearTimeout,
   setInterval,
   clearInterval,
