@@ -39,6 +39,8 @@ function buildIgnorePattern(packageNames) {
 
 export default {
   testTimeout: 120_000,
+  // V8 frees the modules of finished test files late. A worker would reach 1.7 GB, and Jest allows 500 ms for its exit.
+  workerIdleMemoryLimit: "600MB",
   projects: [
     {
       displayName: "logic",
