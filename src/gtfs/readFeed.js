@@ -1,11 +1,11 @@
 /** The importer's entry point: a GTFS zip to a validated schedule. */
+import { createCooperativeTask } from "../utils/cooperativeTask.js";
 import { buildPatterns } from "./buildPatterns.js";
 import { buildStops } from "./buildStops.js";
 import { buildTripColumns } from "./buildTripColumns.js";
 import { findFeedEntries, getContentHash, sumEntryBytes } from "./feedEntries.js";
 import { readFrequencies } from "./frequencies.js";
 import { GROUPING_PROGRESS_SHARE, groupTrips } from "./groupTrips.js";
-import { createImportTask } from "./importTask.js";
 import { linkContinuations } from "./linkContinuations.js";
 import { readLines } from "./readLines.js";
 import { readMetadata } from "./readMetadata.js";
@@ -40,7 +40,7 @@ function describeFeed({ entries, warnings }, { timezone, version, agencies, feed
  * increasing fractions that end with 1. A rejected feed and an aborted `signal` throw an AppError.
  */
 export async function readFeed(file, { signal, onProgress, chunkBytes = DEFAULT_CHUNK_BYTES } = {}) {
-  const task = createImportTask({ signal, onProgress });
+  const task = createCooperativeTask({ signal, onProgress });
   await task.yieldIfDue();
   const entries = findFeedEntries(readZipEntries(file));
   const progressPerByte = (1 - GROUPING_PROGRESS_SHARE) / Math.max(1, sumEntryBytes(entries));

@@ -1,9 +1,9 @@
 /** Loads the shapes of an open schedule as map geometry. */
 import polyline from "@mapbox/polyline";
 import { listLandmarks } from "../config/landmarks.js";
-import { createImportTask } from "../gtfs/importTask.js";
 import { createNetworkBuilder, listNetworkShapes } from "../maps/networkGeometry.js";
 import { buildRidePath } from "../maps/ridePath.js";
+import { createCooperativeTask } from "../utils/cooperativeTask.js";
 import { getSchedulePath, readEncodedScheduleShapes, readScheduleShapes } from "./scheduleFile.service.js";
 
 /** Decodes and simplifies the shapes in the time slices of an import, so that the screen stays responsive. */
@@ -12,7 +12,7 @@ export async function loadNetwork(context, { systemId, schedule, fileName }, { m
   const builder = createNetworkBuilder(schedule, { mode, day, landmarks: listLandmarks(systemId) });
   const shapeIndexes = entries.map((entry) => entry.shapeIndex);
   const encodedShapes = await readEncodedScheduleShapes(context, getSchedulePath(fileName), shapeIndexes);
-  await createImportTask({}).visitValues(entries, ({ pattern, shapeIndex }) =>
+  await createCooperativeTask({}).visitValues(entries, ({ pattern, shapeIndex }) =>
     builder.addShape(pattern, shapeIndex < 0 ? null : polyline.decode(encodedShapes.get(shapeIndex))),
   );
   return builder.buildNetwork();

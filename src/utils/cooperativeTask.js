@@ -1,7 +1,7 @@
-/** Cooperative scheduling of one import: time slices, cancellation and progress. */
-import { throwIfCancelled } from "../utils/cancellation.js";
+/** Cooperative scheduling of one long computation: time slices, cancellation and progress. */
+import { throwIfCancelled } from "./cancellation.js";
 
-// React Native fires a timer on the next frame, so shorter slices spend more of the import idle.
+// React Native fires a timer on the next frame, so shorter slices spend more of the task idle.
 const TIME_SLICE_MS = 40;
 const MIN_PROGRESS_STEP = 0.005;
 const MAX_UNINTERRUPTED_SORT_LENGTH = 2048;
@@ -17,7 +17,7 @@ function mergeSortedArrays(left, right, compareValues) {
   return merged.concat(left.slice(leftIndex), right.slice(rightIndex));
 }
 
-export function createImportTask({ signal, onProgress }) {
+export function createCooperativeTask({ signal, onProgress }) {
   let sliceStartAt = Date.now();
   let progress = 0;
   let reportedProgress = 0;
@@ -58,7 +58,7 @@ export function createImportTask({ signal, onProgress }) {
     return mergeSortedArrays(left, right, compareValues);
   }
 
-  /** `fraction` is the share of the whole import that has just been completed. */
+  /** `fraction` is the share of the whole task that has just been completed. */
   function addProgress(fraction) {
     progress += fraction;
     if (progress - reportedProgress < MIN_PROGRESS_STEP || progress > 1 - MIN_PROGRESS_STEP) return;
