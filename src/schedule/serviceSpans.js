@@ -54,6 +54,13 @@ export function findCurrentSpan(schedule, visits, at) {
   return findSpan(schedule, visits, localDay);
 }
 
+/** A departure's own flags cover all lines. In one line's list, the ends of that line's `span` are marked too. */
+export function markSpanEnds(departure, span) {
+  if (departure.serviceDay !== span?.serviceDay) return departure;
+  const { departureAt } = departure;
+  return { ...departure, isFirst: departureAt === span.firstAt, isLast: departureAt === span.lastAt };
+}
+
 /** Returns `{ line, visits }` for each line of `visits`, in natural order. */
 export function groupVisitsByLine(schedule, visits) {
   const visitsByLine = groupByKey(visits, ({ pattern }) => schedule.lines[pattern.lineIndex]);

@@ -6,7 +6,7 @@ import { buildRidePath } from "../maps/ridePath.js";
 import { createCooperativeTask } from "../utils/cooperativeTask.js";
 import { getSchedulePath, readEncodedScheduleShapes, readScheduleShapes } from "./scheduleFile.service.js";
 
-/** Decodes and simplifies the shapes in the time slices of an import, so that the screen stays responsive. */
+/** Decodes and simplifies the shapes in time slices, so that the screen stays responsive. */
 export async function loadNetwork(context, { systemId, schedule, fileName }, { mode, day }) {
   const entries = listNetworkShapes(schedule, { mode, day });
   const builder = createNetworkBuilder(schedule, { mode, day, landmarks: listLandmarks(systemId) });

@@ -1,4 +1,5 @@
 /** A stop's departures: those of the last minutes, dimmed, and then the next ones. */
+import { markSpanEnds } from "../../schedule/serviceSpans.js";
 import { ApproximateNote } from "../ApproximateNote.js";
 import { RowCard } from "../Card.js";
 import { DepartureRow } from "../DepartureRow.js";
@@ -6,13 +7,6 @@ import { RecentDepartures } from "./RecentDepartures.js";
 
 /** More full rows than this would push the next departure down the screen. */
 const MAX_PAST_ROW_COUNT = 2;
-
-/** A departure's own flags cover all lines. In one line's list, the ends of that line's `span` are marked too. */
-function markSpanEnds(departure, span) {
-  if (departure.serviceDay !== span?.serviceDay) return departure;
-  const { departureAt } = departure;
-  return { ...departure, isFirst: departureAt === span.firstAt, isLast: departureAt === span.lastAt };
-}
 
 export function DepartureList({ board: { recentDepartures, departures, span }, nowAt, viewedDay }) {
   const allDepartures = [...recentDepartures, ...departures];
