@@ -6,7 +6,6 @@ import { installFromFile, installSystem } from "../../src/services/install.servi
 import { installMap } from "../../src/services/mapInstall.service.js";
 import { syncSystem } from "../../src/services/sync.service.js";
 import { removeSystem } from "../../src/services/systemRemoval.service.js";
-import { createTrip } from "../schedule/tripFixtures.js";
 import { createPageConnector } from "../support/fakeRendererPage.js";
 import { buildFeedZip, buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { createPickedFile } from "../support/pickedFile.js";
@@ -14,6 +13,7 @@ import { saveFavorites } from "../support/storedFavorites.js";
 import { createFeedRoute, describeFeed } from "../support/syncFixtures.js";
 import { serveSystemMap } from "../support/systemMaps.js";
 import { FEED_PATH, serveTestSystem, startContext } from "../support/testSystem.js";
+import { createTrip } from "../support/tripFixtures.js";
 import { testEveryFaultPoint } from "./support/sweep.js";
 
 const OLD_FEED = {

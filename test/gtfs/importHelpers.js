@@ -1,6 +1,7 @@
 /** Shared fixtures and readers of the importer's tests. */
 import { readFeed } from "../../src/gtfs/readFeed.js";
 import { buildFeedFiles, createMemoryFile, zipFeedFiles } from "../support/feedBuilder.js";
+import { formatServiceTime } from "../support/localTimes.js";
 
 export const STOP_TIMES = [
   ["A", "08:00"],
@@ -113,11 +114,6 @@ export function addValidTrips(trips) {
 
 export function mapFiles(files, transformText) {
   return Object.fromEntries(Object.entries(files).map(([name, text]) => [name, transformText(text, name)]));
-}
-
-export function formatServiceTime(timeSec) {
-  const fields = [Math.floor(timeSec / 3600), Math.floor(timeSec / 60) % 60, timeSec % 60];
-  return fields.map((value) => String(value).padStart(2, "0")).join(":");
 }
 
 /** Returns "stop arrival" for each stop time of a trip, or "stop arrival-departure" where the two differ. */

@@ -1,5 +1,6 @@
 /** A feed large enough to cross storage pages, merge sorted runs and need 32-bit columns. */
-import { formatServiceTime, importFiles, listStopTimes } from "./importHelpers.js";
+import { formatServiceTime } from "../support/localTimes.js";
+import { importFiles, listStopTimes } from "./importHelpers.js";
 
 const TRIP_COUNT = 33_000;
 

@@ -1,14 +1,8 @@
 /** Frequencies, stay-on-board links, lines, ids and shapes. */
 import polyline from "@mapbox/polyline";
 import { buildFeed, buildSchedule } from "../support/feedBuilder.js";
-import {
-  STOP_TIMES,
-  addValidTrips,
-  formatServiceTime,
-  importFiles,
-  listStopTimes,
-  listWarnings,
-} from "./importHelpers.js";
+import { formatServiceTime } from "../support/localTimes.js";
+import { STOP_TIMES, addValidTrips, importFiles, listStopTimes, listWarnings } from "./importHelpers.js";
 
 describe("frequencies", () => {
   const trips = [{ stopTimes: STOP_TIMES }];

@@ -1,4 +1,4 @@
-// Tests the formats in Japanese. Local times are on Monday, 2027-01-11.
+/** Tests the formats in Japanese. Local times are on Monday, 2027-01-11. */
 import { listLandmarks } from "../../src/config/landmarks.js";
 import { formatCatalogName } from "../../src/i18n/catalogFormats.js";
 import { formatEndpointName } from "../../src/i18n/itineraryFormats.js";

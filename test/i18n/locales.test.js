@@ -1,4 +1,4 @@
-// Compares the locale files with each other and with the source code.
+/** Compares the locale files with each other and with the source code. */
 import { getTranslator, LANGUAGES, TRANSLATIONS } from "../../src/i18n/translator.js";
 import { extractSourceStrings, WILDCARD } from "./sourceStrings.js";
 

@@ -1,4 +1,4 @@
-// Extracts the strings of app/ and src/ from their syntax trees, for comparison with the locale files.
+/** Extracts the strings of app/ and src/ from their syntax trees, for comparison with the locale files. */
 import { readdirSync, readFileSync } from "node:fs";
 import path from "node:path";
 import { parseSync, traverse } from "@babel/core";

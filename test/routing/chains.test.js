@@ -1,5 +1,6 @@
 import { buildSchedule } from "../support/feedBuilder.js";
-import { findLegs, findTriples, parseTrip, runQuery } from "./support/itineraryFixtures.js";
+import { parseTrip } from "../support/tripFixtures.js";
+import { findLegs, findTriples, runQuery } from "./support/itineraryFixtures.js";
 
 function buildBlockSchedule(...tripTexts) {
   return buildSchedule({ trips: tripTexts.map((text) => parseTrip(text, { blockId: "K" })) });

@@ -1,5 +1,6 @@
 import { buildSchedule } from "../support/feedBuilder.js";
-import { createStop, findTriples, parseTrip, runQuery } from "./support/itineraryFixtures.js";
+import { parseTrip } from "../support/tripFixtures.js";
+import { createStop, findTriples, runQuery } from "./support/itineraryFixtures.js";
 
 const FEED = { stops: [createStop("S", 0), createStop("A", 0, "S")], trips: [parseTrip("A 08:00, Z 08:10")] };
 

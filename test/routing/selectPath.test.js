@@ -1,5 +1,6 @@
 import { buildSchedule } from "../support/feedBuilder.js";
-import { createStop, findLegs, parseTrip } from "./support/itineraryFixtures.js";
+import { parseTrip } from "../support/tripFixtures.js";
+import { createStop, findLegs } from "./support/itineraryFixtures.js";
 
 describe("among paths with the same departure, arrival and transfer count", () => {
   test("the transfer with the shortest walk wins", async () => {

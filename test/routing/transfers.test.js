@@ -1,5 +1,6 @@
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
-import { createStop, findLegs, findTriples, parseTrip } from "./support/itineraryFixtures.js";
+import { parseTrip } from "../support/tripFixtures.js";
+import { createStop, findLegs, findTriples } from "./support/itineraryFixtures.js";
 
 const STATION_STOPS = [createStop("S", 0), createStop("B", 0, "S"), createStop("C", 100, "S")];
 

@@ -1,13 +1,7 @@
 import { EXTENDED_SEARCH, POSITION_WALK_M } from "../../src/routing/searchPresets.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
-import {
-  createPosition,
-  createStop,
-  findLegs,
-  findTriples,
-  parseTrip,
-  runQuery,
-} from "./support/itineraryFixtures.js";
+import { parseTrip } from "../support/tripFixtures.js";
+import { createPosition, createStop, findLegs, findTriples, runQuery } from "./support/itineraryFixtures.js";
 
 /** A and Z are served in the wrong direction. B and Y, each `distanceM` away, are served in the right one. */
 function buildTwoWaySchedule(distanceM) {

@@ -5,10 +5,10 @@ import { resolveLineReference } from "../../src/schedule/lineReferences.js";
 import { findRootStop } from "../../src/schedule/lookup.js";
 import { findTripIndex } from "../../src/schedule/tripStops.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
-import { createStop, findTriples, parseTrip } from "../routing/support/itineraryFixtures.js";
+import { createStop, findTriples } from "../routing/support/itineraryFixtures.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { formatLocalTime } from "../support/localTimes.js";
-import { createTrip } from "./tripFixtures.js";
+import { createTrip, parseTrip } from "../support/tripFixtures.js";
 
 const CARRIED_DAY = parseDay("2027-01-14");
 const AFTER_MIDNIGHT_AT = parseLocalTime("00:30", "2027-01-15");

@@ -1,7 +1,7 @@
 import { buildDepartureBoard } from "../../src/schedule/departureBoard.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { formatLocalTime } from "../support/localTimes.js";
-import { createTrip } from "./tripFixtures.js";
+import { createTrip } from "../support/tripFixtures.js";
 
 const SATURDAY = "2027-01-16";
 

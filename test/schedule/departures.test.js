@@ -1,7 +1,7 @@
 import { findDepartures, findNextDeparture } from "../../src/schedule/departures.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { formatLocalTime } from "../support/localTimes.js";
-import { createTrip } from "./tripFixtures.js";
+import { createTrip } from "../support/tripFixtures.js";
 
 /** Monday, 2027-01-11, at 07:00. */
 const QUERY = { stopId: "A", mode: "bus", departAfter: parseLocalTime("07:00") };

@@ -1,7 +1,7 @@
 import { listStops, searchStops } from "../../src/schedule/stopSearch.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { buildSchedule } from "../support/feedBuilder.js";
-import { createTrip } from "./tripFixtures.js";
+import { createTrip } from "../support/tripFixtures.js";
 
 const LISTING = { mode: "bus", day: parseDay("2027-01-11") };
 

@@ -2,7 +2,7 @@ import { getStopSummary } from "../../src/schedule/stopSummary.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { buildSchedule } from "../support/feedBuilder.js";
 import { buildLineTrip } from "../support/lineTrips.js";
-import { createTrip } from "./tripFixtures.js";
+import { createTrip } from "../support/tripFixtures.js";
 
 const QUERY = { stopId: "A", mode: "bus", day: parseDay("2027-01-11") };
 

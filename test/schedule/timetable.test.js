@@ -2,7 +2,7 @@ import { buildTimetable, findNextTimetableTime, listTimetableStops } from "../..
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { buildLineTrip } from "../support/lineTrips.js";
-import { createTrip } from "./tripFixtures.js";
+import { createTrip } from "../support/tripFixtures.js";
 
 const scope = { stopId: "A", mode: "bus" };
 

@@ -1,7 +1,6 @@
 /** Tests a feed that starts in the future. The clock starts on January 11 at 07:00. */
 import { getSchedulePath, readScheduleShapes } from "../../src/services/scheduleFile.service.js";
 import { syncSystem } from "../../src/services/sync.service.js";
-import { createTrip } from "../schedule/tripFixtures.js";
 import { parseLocalTime } from "../support/feedBuilder.js";
 import {
   createFeedRoute,
@@ -13,6 +12,7 @@ import {
 } from "../support/syncFixtures.js";
 import { listFilePaths } from "../support/testAdapters.js";
 import { FEED_PATH, startContext } from "../support/testSystem.js";
+import { createTrip } from "../support/tripFixtures.js";
 
 const OLD_FEED = describeFeed(["08:00", "24:45"]);
 const FUTURE_FEED = describeFeed(["00:40"], { version: "v2", startDate: "2027-01-15" });

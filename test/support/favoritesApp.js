@@ -1,6 +1,6 @@
 /** A rendered app with a bus line, a rail line and one favorite, which a test damages and restarts. */
-import { createTrip } from "../schedule/tripFixtures.js";
 import { renderFavorites } from "./favoritesScreen.js";
+import { createTrip } from "./tripFixtures.js";
 
 export const TWO_MODE_FEED = {
   stops: [

@@ -1,5 +1,6 @@
 /** Short descriptions of stops and trips for the planner's tests. */
 import { METERS_PER_DEGREE } from "../../src/utils/geo.js";
+import { parseTrip } from "./tripFixtures.js";
 
 /** Returns the position `northM` meters north of the feed builder's first stop. */
 export function buildPosition(northM) {
@@ -13,11 +14,7 @@ export function buildStops(northMById) {
 
 /** `stopTimesText` reads "A 08:00, B 08:10". A stop without a time is interpolated. */
 export function buildTrip(lineId, stopTimesText, tripFields = {}) {
-  const stopTimes = stopTimesText.split(", ").map((text) => {
-    const [stopId, time = ""] = text.split(" ");
-    return [stopId, time];
-  });
-  return { lineId, stopTimes, ...tripFields };
+  return parseTrip(stopTimesText, { lineId, ...tripFields });
 }
 
 export function buildStopEndpoint(stopId) {

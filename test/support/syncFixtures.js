@@ -3,10 +3,10 @@ import { findDepartures } from "../../src/schedule/departures.js";
 import { installSystem } from "../../src/services/install.service.js";
 import { getSchedulePath, readScheduleFile } from "../../src/services/scheduleFile.service.js";
 import { findActiveInstalledSystem } from "../../src/store/systems.store.js";
-import { createTrip } from "../schedule/tripFixtures.js";
 import { buildFeedZip } from "./feedBuilder.js";
 import { formatLocalTime } from "./localTimes.js";
 import { FEED_PATH, serveTestSystem, startContext } from "./testSystem.js";
+import { createTrip } from "./tripFixtures.js";
 
 /** Describes a feed with a daily trip from stop A at each of `times`. */
 export function describeFeed(times, { startDate, endDate, ...fields } = {}) {

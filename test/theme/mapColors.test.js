@@ -1,4 +1,4 @@
-// Tests the colors of lines on maps and route strips.
+/** Tests the colors of lines on maps and route strips. */
 import { getPathColor } from "../../src/theme/mapColors.js";
 
 test("keeps a color that is distinct on the map", () => {

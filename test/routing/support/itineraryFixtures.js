@@ -1,4 +1,4 @@
-/** Short forms for the trips, stops, queries and results of the routing tests. */
+/** Short forms for the stops, queries and results of the routing tests. */
 import { DateTime } from "luxon";
 import { findItineraries } from "../../../src/routing/findItineraries.js";
 import { METERS_PER_DEGREE } from "../../../src/utils/geo.js";
@@ -11,12 +11,6 @@ const DEFAULT_QUERY = {
   modes: ["bus"],
   departAfter: parseLocalTime("07:00"),
 };
-
-/** Parses `"A 08:00, B 08:10"`. `stopOptions` holds the stop time options by stop id. */
-export function parseTrip(text, { stopOptions = {}, ...fields } = {}) {
-  const calls = text.split(", ").map((call) => call.split(" "));
-  return { ...fields, stopTimes: calls.map(([stopId, time]) => [stopId, time, stopOptions[stopId]]) };
-}
 
 /** Returns the position `northM` meters north of a point that is far from the feed builder's default stops. */
 export function createPosition(northM) {

@@ -1,6 +1,7 @@
 /** Generators of small feed descriptions and of queries on them. Coarse times and positions make ties frequent. */
 import fc from "fast-check";
 import { parseLocalTime } from "../../support/feedBuilder.js";
+import { formatServiceTime } from "../../support/localTimes.js";
 
 const TIMEZONE = "America/New_York";
 // The clocks go forward in the night after the second date, and back in the night after the third.
@@ -81,11 +82,6 @@ const endpointArbitrary = fc.record({
   position: createPositionArbitrary(),
   isPosition: createChoice(false, false, false, true),
 });
-
-function formatServiceTime(timeSec) {
-  const fields = [Math.floor(timeSec / 3600), Math.floor(timeSec / 60) % 60, timeSec % 60];
-  return fields.map((field) => String(field).padStart(2, "0")).join(":");
-}
 
 /** Pattern `n` calls within `stopSpan` stops of cluster `n`. A small span makes itineraries need several transfers. */
 function assignStops(patterns, stopSpan) {
