@@ -1,3 +1,4 @@
+/** Tests the English formats of times, departures, distances and errors. */
 import { describeDeparture, formatDepartureStatus } from "../../src/i18n/departureFormats.js";
 import {
   formatCountdown,

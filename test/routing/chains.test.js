@@ -1,3 +1,4 @@
+/** Tests itineraries that stay on board across the trips of a block. */
 import { buildSchedule } from "../support/feedBuilder.js";
 import { parseTrip } from "../support/tripFixtures.js";
 import { findLegs, findTriples, runQuery } from "./support/itineraryFixtures.js";

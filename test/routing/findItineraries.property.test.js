@@ -1,3 +1,4 @@
+/** Tests the itinerary search against a brute-force search on random networks. */
 import fc from "fast-check";
 import { findItineraries } from "../../src/routing/findItineraries.js";
 import { buildSchedule } from "../support/feedBuilder.js";

@@ -1,3 +1,4 @@
+/** Tests the itinerary search: rides, service days, the window, the Pareto set and arriveBy. */
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { parseTrip } from "../support/tripFixtures.js";
 import { findLegs, findTriples, runQuery } from "./support/itineraryFixtures.js";

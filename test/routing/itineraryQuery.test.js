@@ -1,3 +1,4 @@
+/** Tests the validation of an itinerary query. */
 import { buildSchedule } from "../support/feedBuilder.js";
 import { parseTrip } from "../support/tripFixtures.js";
 import { createStop, findTriples, runQuery } from "./support/itineraryFixtures.js";

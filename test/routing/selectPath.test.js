@@ -1,3 +1,4 @@
+/** Tests the tie-breaking among paths with the same departure, arrival and transfer count. */
 import { buildSchedule } from "../support/feedBuilder.js";
 import { parseTrip } from "../support/tripFixtures.js";
 import { createStop, findLegs } from "./support/itineraryFixtures.js";

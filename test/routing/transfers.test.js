@@ -1,3 +1,4 @@
+/** Tests transfers between rides, and the rules of transfers.txt. */
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { parseTrip } from "../support/tripFixtures.js";
 import { createStop, findLegs, findTriples } from "./support/itineraryFixtures.js";

@@ -1,3 +1,4 @@
+/** Tests the walks at an itinerary's endpoints. */
 import { EXTENDED_SEARCH, POSITION_WALK_M } from "../../src/routing/searchPresets.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { parseTrip } from "../support/tripFixtures.js";

@@ -1,3 +1,4 @@
+/** Tests the copying of a replaced schedule's last service day into its successor. */
 import { findItineraries } from "../../src/routing/findItineraries.js";
 import { carryOverServiceDays } from "../../src/schedule/carryOver.js";
 import { findDepartures } from "../../src/schedule/departures.js";

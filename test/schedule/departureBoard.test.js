@@ -1,3 +1,4 @@
+/** Tests the departures, service spans and empty reasons of the stop screen. */
 import { buildDepartureBoard } from "../../src/schedule/departureBoard.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { formatLocalTime } from "../support/localTimes.js";

@@ -1,3 +1,4 @@
+/** Tests the queries for a stop's departures. */
 import { findDepartures, findNextDeparture } from "../../src/schedule/departures.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";
 import { formatLocalTime } from "../support/localTimes.js";

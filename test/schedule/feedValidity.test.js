@@ -1,3 +1,4 @@
+/** Tests the warnings about a schedule's validity period. */
 import { getValidityWarning } from "../../src/schedule/feedValidity.js";
 
 const current = { firstServiceDay: 100, validThroughDay: 200 };

@@ -1,3 +1,4 @@
+/** Tests a line's stop list with its next times. */
 import { buildLineBoard } from "../../src/schedule/lineBoard.js";
 import { listLineDirections } from "../../src/schedule/lineDirections.js";
 import { formatIsoDate } from "../../src/utils/calendarDays.js";

@@ -1,3 +1,4 @@
+/** Tests the directions of a line and their names. */
 import { formatDirection } from "../../src/i18n/lineFormats.js";
 import { getTranslator } from "../../src/i18n/translator.js";
 import { listDirectionNames } from "../../src/schedule/lineDirections.js";

@@ -1,3 +1,4 @@
+/** Tests how a saved line resolves in a later schedule. */
 import { resolveLineReference } from "../../src/schedule/lineReferences.js";
 
 const REFERENCE = { id: "7", shortName: "2", longName: "Waikiki", mode: "bus" };

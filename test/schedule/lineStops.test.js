@@ -1,3 +1,4 @@
+/** Tests the merging of a line's patterns into one stop list. */
 import fc from "fast-check";
 import { groupDayTrips, listPatternStops, mergePatternStops } from "../../src/schedule/lineStops.js";
 import { parseDay } from "../../src/utils/calendarDays.js";

@@ -1,3 +1,4 @@
+/** Tests the query for the stops nearest to a position. */
 import { findNearestStops } from "../../src/schedule/nearestStops.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { buildSchedule } from "../support/feedBuilder.js";

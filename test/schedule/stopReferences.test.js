@@ -1,3 +1,4 @@
+/** Tests how a saved stop resolves in a later schedule. */
 import { createStopReference, resolveStopReference } from "../../src/schedule/stopReferences.js";
 import { METERS_PER_DEGREE } from "../../src/utils/geo.js";
 import { buildSchedule } from "../support/feedBuilder.js";

@@ -1,3 +1,4 @@
+/** Tests stop search and the alphabetical stop list. */
 import { listStops, searchStops } from "../../src/schedule/stopSearch.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { buildSchedule } from "../support/feedBuilder.js";

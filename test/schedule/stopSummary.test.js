@@ -1,3 +1,4 @@
+/** Tests the summary of a stop's lines and direction of travel. */
 import { getStopSummary } from "../../src/schedule/stopSummary.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { buildSchedule } from "../support/feedBuilder.js";

@@ -1,3 +1,4 @@
+/** Tests the timetable of a stop for one service day. */
 import { buildTimetable, findNextTimetableTime, listTimetableStops } from "../../src/schedule/timetable.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";

@@ -1,3 +1,4 @@
+/** Tests the lookup of a trip and the list of its stops. */
 import { findTripIndex, listTripStops, selectAlightingStops } from "../../src/schedule/tripStops.js";
 import { parseDay } from "../../src/utils/calendarDays.js";
 import { buildSchedule, parseLocalTime } from "../support/feedBuilder.js";

@@ -1,3 +1,4 @@
+/** Tests the colors of line badges and their contrast. */
 import fc from "fast-check";
 import { getContrastRatio, getLineColors } from "../../src/theme/lineColors.js";
 
