@@ -44,7 +44,7 @@ function listExceptionDays(exceptions, exceptionType) {
   return days.sort((left, right) => left - right);
 }
 
-/** Returns a Map from id to `{ id, calendar, firstDay, lastDay }` for the services that run on some day. */
+/** Returns a Map from id to `{ id, calendar, firstDay, lastDay }`, or to null for a service that never runs. */
 export async function readServices(context) {
   const definitions = new Map();
 
@@ -76,8 +76,8 @@ export async function readServices(context) {
       removedDays: listExceptionDays(exceptions, SERVICE_REMOVED),
     };
     const firstDay = findFirstActiveDay(calendar);
-    if (firstDay !== Infinity)
-      services.set(id, { id, calendar, firstDay, lastDay: findLastActiveDay(calendar) });
+    const lastDay = findLastActiveDay(calendar);
+    services.set(id, firstDay === Infinity ? null : { id, calendar, firstDay, lastDay });
   });
   return services;
 }

@@ -18,7 +18,7 @@ function parseDirectionId(text) {
 
 /**
  * Returns a Map from id to trip. `rowIndex` is a trip's index among the Map's values. `line` is undefined when
- * it is unknown, and `service` when it never runs.
+ * it is unknown, and `service` is null when it is unknown or never runs.
  */
 export function readTrips(context, { linesById, servicesById }) {
   const internedTexts = new Map();
@@ -29,11 +29,17 @@ export function readTrips(context, { linesById, servicesById }) {
     return internedText ?? text;
   }
 
+  function findService(serviceId) {
+    const service = servicesById.get(serviceId);
+    if (service === undefined) context.warnings.addWarning("UNKNOWN_SERVICE", TRIP_TABLE.fileName, serviceId);
+    return service ?? null;
+  }
+
   return readEntities(context, TRIP_TABLE, (record, rowIndex) => ({
     rowIndex,
     id: record.trip_id,
     line: linesById.get(record.route_id),
-    service: servicesById.get(record.service_id),
+    service: findService(record.service_id),
     headsign: internText(record.trip_headsign),
     directionId: parseDirectionId(record.direction_id),
     blockId: internText(record.block_id),

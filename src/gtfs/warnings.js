@@ -11,6 +11,7 @@ const DESCRIPTIONS = {
   UNKNOWN_STOP: "stop times skipped for a stop_id that is unknown or has no coordinates",
   INVALID_FREQUENCY: "frequencies skipped for a headway_secs or a time range that is not positive",
   UNKNOWN_LINE: "trips skipped for an unknown route_id",
+  UNKNOWN_SERVICE: "trips skipped for a service_id that is in neither calendar file",
   TOO_FEW_STOP_TIMES: "trips skipped for having fewer than two stop times",
   INVALID_TIMES: "trips skipped for an untimed end, a decreasing time, or a malformed time or stop_sequence",
 };

@@ -112,3 +112,9 @@ test.each(["Hawaii Time", ""])("rejects the time zone %p", async (timezone) => {
     message: `agency.txt, row 2: agency_timezone must be an IANA time zone, got "${timezone}"`,
   });
 });
+
+test("reports a trip whose service_id is in neither calendar file", async () => {
+  const schedule = await importFiles({ "trips.txt": "route_id,service_id,trip_id\nL1,ALL,T1\nL1,all,T2" });
+
+  expect(listWarnings(schedule)).toEqual([["UNKNOWN_SERVICE", "trips.txt", 1]]);
+});
