@@ -1,5 +1,4 @@
 /** Makes an imported feed a system's current or pending schedule, and activates a pending one on its day. */
-import polyline from "@mapbox/polyline";
 import { SCHEDULE_DIRECTORY } from "../config/directories.js";
 import { carryOverServiceDays } from "../schedule/carryOver.js";
 import { getActivationDay } from "../schedule/feedValidity.js";
@@ -10,9 +9,9 @@ import { getInstant, getLocalDay } from "../utils/timeZones.js";
 import {
   deleteScheduleFile,
   getSchedulePath,
+  readEncodedScheduleShapes,
   readRecordedSchedule,
   readScheduleFile,
-  readScheduleShapes,
   readWithRetry,
   writeScheduleFile,
 } from "./scheduleFile.service.js";
@@ -54,12 +53,12 @@ async function addRunningServiceDays(context, feed, { oldRecord, oldSchedule, ac
     shapeCount: feed.shapes.length,
   });
   const oldPath = getSchedulePath(oldRecord.fileName);
-  const oldShapes = await readWithRetry(() => readScheduleShapes(context, oldPath, oldShapeIndexes));
+  const oldShapes = await readWithRetry(() => readEncodedScheduleShapes(context, oldPath, oldShapeIndexes));
   // A corrupt old file must not prevent its own replacement.
   if (!oldShapes) return feed;
   return {
     schedule,
-    shapes: feed.shapes.concat(oldShapeIndexes.map((index) => polyline.encode(oldShapes.get(index)))),
+    shapes: feed.shapes.concat(oldShapeIndexes.map((index) => oldShapes.get(index))),
   };
 }
 
